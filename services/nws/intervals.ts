@@ -1,0 +1,31 @@
+import { parse } from 'tinyduration';
+
+import { HOUR } from '@/core/time/durations';
+
+/** The hours that an interval holds, counted from 1970. `end` is exclusive. */
+export interface HourSpan {
+  first: number;
+  end: number;
+}
+
+/** Reads "2024-05-21T13:00:00+00:00/P1DT2H". Null if it is not such an interval. */
+export function readInterval(validTime: string): HourSpan | null {
+  const [start = '', duration = ''] = validTime.split('/');
+  try {
+    const {
+      years = 0,
+      months = 0,
+      weeks = 0,
+      days = 0,
+      hours = 0,
+      minutes = 0,
+      negative,
+    } = parse(duration);
+    const length = (years * 365 + months * 30 + weeks * 7 + days) * 24 + hours + minutes / 60;
+    const first = Date.parse(start) / HOUR;
+    if (Number.isNaN(first) || negative || length <= 0) return null;
+    return { first: Math.floor(first), end: Math.ceil(first + length) };
+  } catch {
+    return null;
+  }
+}
