@@ -1,0 +1,90 @@
+import { findingFor, type Finding } from '@/core/alerts/match';
+import { crossingFor } from '@/core/alerts/outlook';
+import { isQuiet, nextQuietEnd } from '@/core/alerts/quietHours';
+import { changeFor, hasLostHours } from '@/core/alerts/states';
+import { ALERT_KINDS } from '@/core/alerts/types';
+import { alertTitle, pushBody } from '@/core/alerts/words';
+import type { Series } from '@/core/forecast/fields';
+import type { Store } from '@/server/store';
+import type { Watch } from '@/server/store/alerts';
+
+import type { CellWeather } from './cellForecasts';
+
+function trigger(store: Store, watch: Watch, series: Series, now: number): void {
+  const alert = store.alerts.details(watch);
+  const recipient = store.recipients.find(alert.place);
+  const crossing = crossingFor(watch, series, now);
+  if (!recipient || !crossing || isQuiet(alert, now, recipient.clock.phoneZone)) return;
+
+  const { units, clock } = recipient;
+  const event = store.events.add({
+    install: watch.install,
+    kind: 'custom',
+    refId: alert.id,
+    locationId: recipient.locationId,
+    title: alertTitle(watch, units),
+    body: pushBody(watch, crossing, recipient.name, { units, clock, now }),
+    sentAt: now,
+    hour: crossing.spell.start,
+    usefulUntil: (crossing.later ?? crossing.spell).end,
+    message: null,
+  });
+  store.alerts.trigger(watch, event, now);
+}
+
+function rearm(store: Store, watch: Watch, series: Series, now: number): void {
+  const { event } = store.alerts.details(watch);
+  const announced = event === null ? undefined : store.events.announced(event);
+  if (!announced || !hasLostHours(watch, announced, series, now)) store.alerts.rearm(watch);
+}
+
+export function seriesFor(watch: Watch, { forecast }: CellWeather): Series {
+  return forecast.series[ALERT_KINDS[watch.type].field];
+}
+
+export function applyFinding(
+  store: Store,
+  watch: Watch,
+  finding: Finding,
+  weather: CellWeather,
+  now: number,
+): void {
+  const change = changeFor(watch.state, finding, weather.current);
+  if (change === 'trigger') trigger(store, watch, seriesFor(watch, weather), now);
+  if (change === 'rearm') rearm(store, watch, seriesFor(watch, weather), now);
+}
+
+export function recordCheck(store: Store, { cell, forecast, fetchedAt }: CellWeather): void {
+  // A forecast dated in the future must not make every real one look overtaken.
+  store.checks.recordCell(cell, {
+    issuedAt: Math.min(forecast.issuedAt, fetchedAt),
+    checkedAt: fetchedAt,
+  });
+}
+
+/**
+ * Evaluates every alert in a cell. Call it in a transaction: the alerts are read only now, after
+ * the fetch, so an edit made meanwhile is what gets judged.
+ */
+export function evaluateCell(store: Store, weather: CellWeather, now: number): void {
+  for (const watch of store.alerts.watchesIn(weather.cell)) {
+    applyFinding(store, watch, findingFor(watch, seriesFor(watch, weather), now), weather, now);
+  }
+  recordCheck(store, weather);
+}
+
+/** Books the next look between checks for the cell's alerts that have just had theirs. */
+export function bookNextLooks(
+  store: Store,
+  cell: string,
+  now: number,
+  retryAt: number | null,
+): void {
+  for (const alert of store.alerts.dueIn(cell, now)) {
+    const quietEnd = nextQuietEnd(alert, now, alert.phoneZone);
+    store.alerts.setDue(
+      alert,
+      retryAt === null ? quietEnd : Math.min(retryAt, quietEnd ?? retryAt),
+    );
+  }
+}

@@ -1,0 +1,34 @@
+import type { EventCursors, EventPage } from '@/core/events';
+import { toIso } from '@/core/time/durations';
+import type { Context } from '@/server/context';
+
+import type { Relevance } from './relevance';
+
+export function historyPage(
+  { store, push }: Context,
+  relevance: Relevance,
+  install: number,
+  { limit, ...cursors }: EventCursors & { limit: number },
+): EventPage {
+  const rows = store.events.page(install, cursors, limit + 1);
+  const events = rows.slice(0, limit).map((row) => ({
+    id: row.id,
+    kind: row.kind,
+    refId: row.refId,
+    title: row.title,
+    body: row.body,
+    sentAt: toIso(row.sentAt),
+    // Only the phone knows what has been read.
+    read: false,
+    locationId: row.locationId,
+    hour: toIso(row.hour),
+    official: row.officialJson === null ? null : JSON.parse(row.officialJson),
+    byPush: Boolean(row.pushed || (push && row.pushToken && row.deliverAt !== null)),
+    outdated: relevance(row) === 'over',
+  }));
+  return {
+    events,
+    newer: events[0]?.id ?? cursors.after ?? null,
+    older: rows.length > limit ? (events.at(-1)?.id ?? null) : null,
+  };
+}
