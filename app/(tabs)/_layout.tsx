@@ -1,0 +1,18 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TabBar } from '@/components/shell/TabBar';
+import { TabScene } from '@/components/shell/TabScene';
+import { usePlaces } from '@/contexts/places';
+
+export default function MainTabs(): ReactNode {
+  if (usePlaces().length === 0) return <Redirect href="/onboarding" />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}
