@@ -1,0 +1,44 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+type Environment = Record<string, string>;
+
+/** Expo then needs no network and no account, and reports nothing. */
+const SELF_CONTAINED = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** Points a build at the stand-ins under `origin`. An empty origin means wherever it is served. */
+export function standInEnvironment(origin: string, live = false): Environment {
+  return {
+    FAIRBELL_APP_ADAPTERS: 'dev/appAdapters.ts',
+    EXPO_PUBLIC_SERVER_URL: `${origin}/api`,
+    EXPO_PUBLIC_CONTROL_URL: `${origin}/control`,
+    ...(live
+      ? {}
+      : { EXPO_PUBLIC_NWS_URL: `${origin}/nws`, EXPO_PUBLIC_RADAR_URL: `${origin}/radar-service` }),
+  };
+}
+
+/** Runs Expo's command line, which ends when this process does. Quiet, it prints only a failure. */
+export async function runExpo(
+  args: string[],
+  environment: Environment,
+  { quiet } = { quiet: true },
+): Promise<void> {
+  const child = spawn(process.execPath, ['node_modules/expo/bin/cli', ...args], {
+    env: { ...process.env, ...SELF_CONTAINED, ...environment },
+    stdio: quiet ? 'pipe' : 'inherit',
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr])
+    stream?.on('data', (chunk) => (output += chunk));
+  process.once('exit', () => child.kill());
+  const [code] = await once(child, 'close');
+  if (code) throw new Error(`${output}\nexpo ${args.join(' ')} failed`);
+}
+
+export function exportWeb(folder: string, environment: Environment): Promise<void> {
+  return runExpo(['export', '--platform', 'web', '--output-dir', folder], {
+    CI: '1',
+    ...environment,
+  });
+}
