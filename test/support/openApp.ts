@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { act, renderRouter } from 'expo-router/testing-library';
+
+import { withPhoneStack } from './phoneStack';
+import { storedState, type Given } from './storedState';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+/** `withPhoneStack`, with a way to open the whole app. Without `given`, storage is left as it is. */
+export function withApp() {
+  const world = withPhoneStack();
+
+  async function open(initialUrl: string, given?: Given) {
+    await cleanupAsync();
+    if (given) await AsyncStorage.multiSet(storedState(world.stack, given));
+    renderRouter('./app', { initialUrl });
+    // renderRouter turns on fake timers, which would stop real requests.
+    act(() => jest.runOnlyPendingTimers());
+    jest.useRealTimers();
+    await act(async () => {});
+  }
+  return Object.assign(world, { open });
+}
