@@ -27,7 +27,7 @@ const WEEK: SampleDay[] = [
   { low: 37, high: 76, shower: [55, 2], breeze: 16 },
   { low: 38, high: 72, shower: [4, 3], breeze: 9 },
   { low: 37, high: 58, shower: [35, 5], breeze: 17 },
-  { low: 36, high: 47, shower: [85, 9], breeze: 18 },
+  { low: 36, high: 54, shower: [85, 4], breeze: 18 },
   { low: 36, high: 55, shower: [18, 4], breeze: 13 },
   { low: 38, high: 68, shower: [0, 1], breeze: 8 },
   { low: 38, high: 81, shower: [24, 2], breeze: 12 },

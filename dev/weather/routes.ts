@@ -13,7 +13,7 @@ import type { SampleWeather } from './sampleWeather';
 
 /** The real service indents its JSON, which is most of its size. */
 export function sendGeoJson(reply: FastifyReply, body: unknown): FastifyReply {
-  return reply.type('application/geo+json').send(JSON.stringify(body, null, 4));
+  return reply.type('application/geo+json').send(JSON.stringify(body, null, 2));
 }
 
 function readPosition(text: string): Position | undefined {
@@ -27,6 +27,7 @@ export function weatherRoutes(weather: SampleWeather): FastifyPluginAsync {
     app.addHook('onRequest', async (request, reply) => {
       const path = request.url.slice(app.prefix.length);
       weather.requests.push(path);
+      await weather.released;
       if (!request.headers['user-agent']) return answerWith(reply, problem(403, 'NoUserAgent'));
       if (weather.fault?.paths.test(path)) return answerWith(reply, weather.fault.answer);
     });

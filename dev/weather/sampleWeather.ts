@@ -23,7 +23,9 @@ export class SampleWeather {
   requests: string[] = [];
   /** Where a phone last asked about. */
   lastPosition = BOULDER;
+  released = Promise.resolve();
 
+  private warningsIssued = 0;
   private readonly startedAt: number;
   private scenarioAt = 0;
   private everyHour: Partial<GivenHour> = {};
@@ -59,13 +61,19 @@ export class SampleWeather {
     this.fault = answer && { answer, paths };
   }
 
+  /** Keeps every answer waiting until the returned function is called. */
+  hold(): () => void {
+    let release = (): void => {};
+    this.released = new Promise((resolve) => (release = resolve));
+    return release;
+  }
+
   /** Adds a new Tornado Warning to the feed, or whatever `details` make of it. */
   issueWarning(at = this.lastPosition, details: WarningDetails = {}): AlertFeature {
     const warning = sampleWarning(at, this.now(), { number: ++this.warningsIssued, ...details });
     this.alerts.push(warning);
     return warning;
   }
-  private warningsIssued = 0;
 
   issueFor(site: Site): Issue {
     const hourAt = (time: number): GivenHour => {
