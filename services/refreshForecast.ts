@@ -47,7 +47,7 @@ export async function refreshForecast(
     newest(weather.gridHours(point.cell, position, now), held?.grid, hasComingHours),
     newest(weather.hourly(point.cell), held?.hourly, hasComingHours),
     newest(weather.daily(point.cell), held?.daily, ({ halves }) =>
-      halves.some(({ end }) => end > now),
+      halves.some(({ end, tempF }) => end > now && tempF !== null),
     ),
   ]);
 

@@ -63,12 +63,13 @@ export function shortDay(date: LocalDate, today: LocalDate): string {
   return date === today ? 'Today' : weekday(date).slice(0, 3);
 }
 
-/** "today", "Tuesday" or, a week or more away, "Mar 4". Never "tomorrow": a push is read later. */
+/** "today", "Tuesday" or, over a week away, "Mar 4". Never "tomorrow": a push is read later. */
 export function dayName(time: number, now: number, zone: string): string {
   const day = dayNumber(time, zone);
   const distance = Math.abs(day - dayNumber(now, zone));
   if (distance === 0) return 'today';
   if (distance < 7) return weekdayOf(day);
+  if (distance === 7 && time > now) return `next ${weekdayOf(day)}`;
   const date = new Date(day * DAY);
   return `${MONTHS[date.getUTCMonth()]} ${date.getUTCDate()}`;
 }

@@ -6,9 +6,11 @@ import { DAY, MINUTE } from './durations';
 /** A calendar date, as YYYY-MM-DD. */
 export type LocalDate = string;
 
+// The library's own look-up uses a plain object, where "constructor" is always found.
+const ZONE_NAMES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
+
 export function isKnownZone(zone: string): boolean {
-  // The library looks names up in a plain object, where "constructor" is always found.
-  return !(zone.toLowerCase() in Object.prototype) && moment.tz.zone(zone) !== null;
+  return ZONE_NAMES.has(zone.toLowerCase());
 }
 
 function rulesOf(zone: string): moment.MomentZone {
