@@ -1,0 +1,6 @@
+// Checks Fairbell against a folder of real responses and reference tables.
+import './errors';
+import './hazards';
+import './outdoor';
+import './pushes';
+import './sky';
