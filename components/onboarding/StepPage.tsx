@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Page } from '@/components/ui/Page';
+import { useTheme } from '@/components/ui/theme';
+import { Words } from '@/components/ui/Words';
+
+const MARKS = {
+  dark: require('@/assets/splash-dark.png'),
+  light: require('@/assets/splash-light.png'),
+};
+
+interface Props {
+  title: string;
+  lead: string;
+  /** Why the permission is asked for. */
+  reason: string;
+  /** The answers. */
+  children: ReactNode;
+}
+
+export function StepPage({ title, lead, reason, children }: Props): ReactNode {
+  const { scheme } = useTheme();
+  return (
+    <Page footer={<View style={styles.answers}>{children}</View>}>
+      <View style={styles.story}>
+        <Image source={MARKS[scheme]} style={styles.mark} aria-hidden />
+        <Words size="display" role="heading" aria-live="polite">
+          {title}
+        </Words>
+        <Words size="row">{lead}</Words>
+        <Words tone="muted">{reason}</Words>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  story: { flexGrow: 1, justifyContent: 'center', gap: 18, paddingTop: 28 },
+  // The picture has a clear border, which would set it in from the words.
+  mark: { width: 140, height: 140, margin: -25 },
+  answers: { gap: 4, paddingBottom: 12 },
+});

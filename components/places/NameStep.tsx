@@ -1,0 +1,66 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+
+import { Page } from '@/components/ui/Page';
+import { BACK } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Words } from '@/components/ui/Words';
+import { useCustomAlerts } from '@/contexts/alerts';
+import type { Candidate } from '@/contexts/placeCheck';
+import { usePlaces } from '@/contexts/places';
+import { positionKey, type Place } from '@/core/places';
+import { TROUBLE_WORDS } from '@/core/placeTrouble';
+import { counted } from '@/core/text';
+
+import { Remark } from './Remark';
+import { useNameForm } from './useNameForm';
+
+interface Props {
+  title: string;
+  candidate: Candidate;
+  replaced: Place | undefined;
+  saved: boolean;
+  onBack(): void;
+  onSave(name: string): void;
+}
+
+/** Names the place that was found, and says what saving it will do. */
+export function NameStep({ title, candidate, replaced, saved, onBack, onSave }: Props): ReactNode {
+  const { draft, whereabouts, lacksForecast } = candidate;
+  const form = useNameForm(draft.name, (name) => saved || onSave(name), onBack);
+  // The system's Back returns to the search too.
+  usePreventRemove(!saved, form.leave);
+
+  const others = usePlaces().filter((place) => !saved && place !== replaced);
+  const twin = others.find((place) => positionKey(place) === positionKey(draft));
+  const follower = others.find(({ isCurrent }) => isCurrent);
+  const alerts = useCustomAlerts().filter(({ locationId }) => locationId === replaced?.id);
+  return (
+    <Page title={title} left={{ ...BACK, onPress: form.leave }} footer={form.saveButton}>
+      {form.field}
+      {lacksForecast && <Remark {...TROUBLE_WORDS.noForecast} />}
+      {twin && (
+        <Remark title="You already have this place." detail={`It’s saved as “${twin.name}”.`} />
+      )}
+      <Section caption="Place">
+        <Words size="row">{whereabouts}</Words>
+        {draft.isCurrent && (
+          <Words tone="muted">
+            It follows your position each time you open Fairbell, never in the background.
+            {follower && ` “${follower.name}” will stay where it is now.`}
+          </Words>
+        )}
+      </Section>
+      {replaced && (
+        <Section caption="Replaces">
+          <Words size="row">{replaced.name}</Words>
+          {alerts.length > 0 && (
+            <Words tone="muted">
+              Its {counted(alerts.length, 'custom alert')} will watch the new place.
+            </Words>
+          )}
+        </Section>
+      )}
+    </Page>
+  );
+}
