@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 
 import { MINUTE, SECOND } from '@/core/time/durations';
 import { version } from '@/package.json';
+import { createCensusClient } from '@/services/census';
 import type { HttpSettings } from '@/services/http';
 import { createNwsClient, nwsUserAgent } from '@/services/nws/client';
 
@@ -13,8 +14,14 @@ import { createEngine, type Engine } from './engine';
 import { createHttpApp } from './http/app';
 import { addHealthRoute } from './http/healthRoute';
 import { addInstallRoutes } from './http/installRoutes';
+import { addPlaceRoute } from './http/placeRoute';
+import { placeIndexPath } from './places/placeIndex';
+import { createPlaceFinder } from './places/search';
 import { usingSetting, type Settings } from './settings';
 import { openStore } from './store';
+
+/** Someone is waiting on each search, and the next keystroke asks again anyway. */
+const CENSUS_PATIENCE = { timeoutMs: 4 * SECOND, retries: 0 };
 
 export interface ServerOptions {
   settings: Settings;
@@ -66,8 +73,16 @@ export async function createAlertServer({
     stopping: stop.signal,
   };
 
+  const census = createCensusClient({
+    ...CENSUS_PATIENCE,
+    ...outward,
+    baseUrl: settings.FAIRBELL_CENSUS_URL,
+  });
+  const places = createPlaceFinder(placeIndexPath(), census, http.log);
+
   const engine = createEngine(context);
   addInstallRoutes(http, context, engine);
+  addPlaceRoute(http, places);
   addHealthRoute(http, context);
 
   return {
@@ -77,6 +92,7 @@ export async function createAlertServer({
       stop.abort();
       await http.close();
       await engine.settled();
+      places.close();
       store.close();
     },
   };
