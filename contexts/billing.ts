@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { isLowerTier } from '@/core/downgrade';
 import type { Plan } from '@/core/plans';
-import { tierSchema, type Tier } from '@/core/tiers';
+import type { Tier } from '@/core/tiers';
 import { adapters } from '@/device/adapters';
 import { redeem, type StoreOutcome } from '@/device/purchases';
 
@@ -59,8 +60,6 @@ export interface Checkout {
   restore(): void;
 }
 
-const rank = (tier: Tier): number => tierSchema.options.indexOf(tier);
-
 export function useCheckout(): Checkout {
   const device = useDevice();
   const { billing } = adapters;
@@ -69,7 +68,7 @@ export function useCheckout(): Checkout {
       redeem(device, () => (plan ? billing.purchase(plan.id) : billing.restore())),
   });
   // The server may confirm a purchase later, and until then an upgrade leaves the old tier in force.
-  const confirmed = rank(useTier()) >= rank(useBoughtPlan()?.tier ?? 'basic');
+  const confirmed = !isLowerTier(useTier(), useBoughtPlan()?.tier ?? 'basic');
 
   function outcome(): Checkout['outcome'] {
     if (isPending) return 'waiting';

@@ -1,8 +1,14 @@
+import { INSTALL_LIMITS } from './install';
 import type { Plan } from './plans';
 import { capitalized, counted, joined } from './text';
 import { TIER_LIMITS, tierAllowing, type Tier, type TierLimits } from './tiers';
+import { DAY } from './time/durations';
+import { dayName } from './time/words';
+import { localDate } from './time/zone';
 
 export const PERIOD_NOUNS: Record<Plan['period'], string> = { monthly: 'month', yearly: 'year' };
+
+export const ALERTS_FULL = `${INSTALL_LIMITS.alerts} custom alerts is the most that one phone can have.`;
 
 const LIMIT_NOUNS: Record<keyof TierLimits, string> = {
   places: 'location',
@@ -21,6 +27,24 @@ export function allowanceWords(tier: Tier): string {
   return `${counted(places, LIMIT_NOUNS.places)}, ${amount} custom alerts`;
 }
 
+/** "$7.99 a year". */
+export function priceWords({ price, period }: Plan): string {
+  return `${price} a ${PERIOD_NOUNS[period]}`;
+}
+
+/** "1 of 2". */
+export function usageWords(used: number, limit: number): string {
+  if (limit === 0) return 'Not included';
+  return limit === Infinity ? `${used}, no limit` : `${used} of ${limit}`;
+}
+
+/** The store, not Fairbell, knows whether the plan will renew. */
+export function expiryWords(expiresAt: number, now: number, zone: string): string {
+  if (expiresAt <= now) return 'Waiting for the store to confirm a renewal.';
+  const year = expiresAt - now >= 7 * DAY && localDate(expiresAt, zone).slice(0, 4);
+  return `Paid until ${joined([dayName(expiresAt, now, zone), year], ', ')}.`;
+}
+
 /** Why the Paywall opened, and the tier that it starts on. */
 export interface Offer {
   headline: string;
@@ -36,8 +60,10 @@ const FIRST_STEPS: Record<keyof TierLimits, string> = {
 
 /** `held` is how many the user has; `limit` is the one that they tried to add to. */
 export function offerFor(limit: keyof TierLimits | null, tier: Tier, held: TierLimits): Offer {
-  const nextTier = tier === 'free' ? 'basic' : 'advanced';
   if (!limit || held[limit] < TIER_LIMITS[tier][limit]) {
+    const { places, alerts } = TIER_LIMITS.basic;
+    const basicWillDo = tier === 'free' && held.places <= places && held.alerts <= alerts;
+    const nextTier = basicWillDo ? 'basic' : 'advanced';
     return { headline: 'More places, and your own alerts.', detail: ALWAYS_FREE, tier: nextTier };
   }
   const needed = tierAllowing(limit, held[limit] + 1);

@@ -11,7 +11,7 @@ import { WordButton } from '@/components/ui/WordButton';
 import { Words } from '@/components/ui/Words';
 import { useCatalog, useCheckout, useSubscription } from '@/contexts/billing';
 import type { Plan } from '@/core/plans';
-import { PERIOD_NOUNS, type Offer } from '@/core/planWords';
+import { PERIOD_NOUNS, priceWords, type Offer } from '@/core/planWords';
 import { capitalized } from '@/core/text';
 
 import { CheckoutOutcome, UNAVAILABLE } from './CheckoutOutcome';
@@ -37,7 +37,7 @@ const TROUBLES = {
 function buyLabel(chosen: Plan | undefined, current: Plan | undefined): string {
   if (!chosen) return 'Loading prices…';
   if (chosen === current) return 'This is your plan';
-  return `Get ${capitalized(chosen.tier)}, ${chosen.price} a ${PERIOD_NOUNS[chosen.period]}`;
+  return `Get ${capitalized(chosen.tier)}, ${priceWords(chosen)}`;
 }
 
 export function Paywall({ offer }: { offer: Offer }): ReactNode {

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Words, type WordsProps } from '@/components/ui/Words';
+
+/** Small print in the Editor. A warning takes the accent. */
+export function Hint({ warns, ...words }: WordsProps & { warns?: boolean }): ReactNode {
+  return <Words size="caption" tone={warns ? 'accent' : 'muted'} {...words} />;
+}
