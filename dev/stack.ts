@@ -9,10 +9,13 @@ import type { Position } from '@/core/places';
 import { createAlertServer, type AlertServer, type ServerOptions } from '@/server/alertServer';
 import { readSettings } from '@/server/settings';
 
+import { censusRoutes } from './census/routes';
 import type { Controlled } from './control/actions';
 import { controlRoutes } from './control/routes';
 import { LocalPush } from './localPush';
 import { LocalStore } from './localStore';
+import { radarRoutes } from './radar/routes';
+import { SampleRadar } from './radar/sampleRadar';
 import type { Recording } from './replay/recording';
 import { weatherRoutes } from './weather/routes';
 import { BOULDER, SampleWeather } from './weather/sampleWeather';
@@ -35,7 +38,7 @@ export interface StackOptions extends Pick<ServerOptions, 'patience' | 'logger'>
 }
 
 export interface Stack extends Controlled {
-  /** One origin for everything: the app, and /api, /nws and /control under it. */
+  /** One origin for the app, with /api, /nws, /census, /radar-service and /control under it. */
   url: string;
   /** Its schedule is not started. */
   server: AlertServer;
@@ -63,6 +66,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
 
   const controlled: Controlled = {
     weather: new SampleWeather(now),
+    radar: new SampleRadar(now),
     store: new LocalStore(now),
     push: new LocalPush(),
     runChecks: async () => server?.engine.runOnce(),
@@ -78,6 +82,8 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
   await gateway.register(recording?.routes ?? weatherRoutes(controlled.weather), {
     prefix: '/nws',
   });
+  await gateway.register(censusRoutes, { prefix: '/census' });
+  await gateway.register(radarRoutes(controlled.radar), { prefix: '/radar-service' });
   await gateway.register(controlRoutes(controlled), { prefix: '/control' });
   if (web) {
     const position = recording?.position ?? null;

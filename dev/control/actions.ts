@@ -1,11 +1,13 @@
 import { SAMPLE_PLANS, STORE_MOODS, type LocalStore } from '@/dev/localStore';
 import type { LocalPush } from '@/dev/localPush';
+import type { RadarFault, SampleRadar } from '@/dev/radar/sampleRadar';
 import { SCENARIOS, type Scenario } from '@/dev/weather/climate';
 import { FAULTS } from '@/dev/weather/faults';
 import type { SampleWeather } from '@/dev/weather/sampleWeather';
 
 export interface Controlled {
   weather: SampleWeather;
+  radar: SampleRadar;
   store: LocalStore;
   push: LocalPush;
   /** Runs the server's two checks, and waits for their pushes. */
@@ -28,8 +30,19 @@ const FAULT_LABELS = {
   hang: 'Hang',
 };
 
+const RADAR_FAULTS: [string, RadarFault | null][] = [
+  ['Radar working', null],
+  ['Frame list fails', 'frames'],
+  ['Tiles fail', 'tiles'],
+];
+
 /** The control page's buttons, by heading. */
-export function actionsOf({ weather, store, runChecks }: Controlled): Record<string, Action[]> {
+export function actionsOf({
+  weather,
+  radar,
+  store,
+  runChecks,
+}: Controlled): Record<string, Action[]> {
   return {
     Server: [{ label: 'Run the checks now', run: runChecks }],
     Scenario: (Object.keys(SCENARIOS) as Scenario[]).map((scenario) => ({
@@ -58,6 +71,11 @@ export function actionsOf({ weather, store, runChecks }: Controlled): Record<str
         run: () => weather.fail(fault),
       })),
     ],
+    'Radar service': RADAR_FAULTS.map(([label, fault]) => ({
+      label,
+      current: radar.fault === fault,
+      run: () => (radar.fault = fault),
+    })),
     Plan: [
       ...SAMPLE_PLANS.map(({ id, tier, period }) => ({
         label: `Grant ${tier} ${period}`,
