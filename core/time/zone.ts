@@ -9,12 +9,16 @@ export type LocalDate = string;
 // The library's own look-up uses a plain object, where "constructor" is always found.
 const ZONE_NAMES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
 
+// It also folds the name on every call, which costs more than the offset itself.
+const rulesByName = new Map<string, moment.MomentZone | null>();
+
 export function isKnownZone(zone: string): boolean {
   return ZONE_NAMES.has(zone.toLowerCase());
 }
 
 function rulesOf(zone: string): moment.MomentZone {
-  const rules = moment.tz.zone(zone);
+  if (!rulesByName.has(zone)) rulesByName.set(zone, moment.tz.zone(zone));
+  const rules = rulesByName.get(zone);
   if (!rules) throw new RangeError(`Unknown time zone: ${zone}`);
   return rules;
 }

@@ -6,6 +6,7 @@ import { isStale } from '@/core/forecast/compose';
 import type { CellForecast } from '@/core/forecast/fields';
 import { HOUR } from '@/core/time/durations';
 import type { Context } from '@/server/context';
+import type { KnownCell } from '@/server/store/checks';
 
 export const FORECASTS_AT_ONCE = 8;
 
@@ -22,23 +23,28 @@ export interface CellWeather {
 
 export interface CellForecasts {
   /** Asks the source, and falls back on the cache. Null if neither has anything usable. */
-  fetch(cell: string): Promise<CellWeather | null>;
+  fetch(known: KnownCell): Promise<CellWeather | null>;
   /** The same, but a forecast fetched moments ago will do. */
-  recent(cell: string): Promise<CellWeather | null>;
+  recent(known: KnownCell): Promise<CellWeather | null>;
   dropExpired(): void;
+}
+
+/** A forecast dated in the future must not make every real one look overtaken. */
+export function issueTime({ forecast, fetchedAt }: CellWeather): number {
+  return Math.min(forecast.issuedAt, fetchedAt);
 }
 
 export function createCellForecasts({ store, weather, now, timing }: Context): CellForecasts {
   const cache = new Map<string, CellWeather>();
   const limit = pLimit(FORECASTS_AT_ONCE);
 
-  async function fetchNewest(cell: string): Promise<CellForecast | null> {
-    const near = store.places.inCell(cell);
-    if (!near) return null;
+  async function fetchNewest(known: KnownCell): Promise<CellForecast | null> {
+    const { cell, issuedAt } = known;
     try {
-      const forecast = await limit(() => weather.gridSeries(cell, near, now()));
+      const forecast = await limit(() => weather.gridSeries(cell, known, now()));
       const isEmpty = Object.values(forecast.series).every(({ values }) => values.length === 0);
-      const isOvertaken = forecast.issuedAt < (store.checks.ofCell(cell)?.issuedAt ?? 0);
+      const held = cache.get(cell);
+      const isOvertaken = forecast.issuedAt < (held ? issueTime(held) : issuedAt);
       return isEmpty || isOvertaken ? null : forecast;
     } catch (error) {
       if (failureKind(error) === 'noForecast') store.places.doubt(cell);
@@ -48,8 +54,9 @@ export function createCellForecasts({ store, weather, now, timing }: Context): C
 
   // Callers that ask for a cell at the same time share one request.
   const fetch = pMemoize(
-    async (cell: string): Promise<CellWeather | null> => {
-      const forecast = await fetchNewest(cell);
+    async (known: KnownCell): Promise<CellWeather | null> => {
+      const { cell } = known;
+      const forecast = await fetchNewest(known);
       if (forecast) {
         const fresh = {
           cell,
@@ -63,14 +70,14 @@ export function createCellForecasts({ store, weather, now, timing }: Context): C
       const held = cache.get(cell);
       return held && now() - held.fetchedAt <= CACHE_LIFE ? { ...held, current: false } : null;
     },
-    { cache: false },
+    { cache: false, cacheKey: ([{ cell }]) => cell },
   );
 
   return {
     fetch,
-    async recent(cell) {
-      const held = cache.get(cell);
-      return held && now() - held.fetchedAt < timing.retryMs ? held : fetch(cell);
+    async recent(known) {
+      const held = cache.get(known.cell);
+      return held && now() - held.fetchedAt < timing.retryMs ? held : fetch(known);
     },
     dropExpired() {
       for (const [cell, { fetchedAt }] of cache)

@@ -1,13 +1,18 @@
 import DataLoader from 'dataloader';
-import pLimit from 'p-limit';
+import pMap from 'p-map';
 
 import type { Context } from '@/server/context';
 
-import { createCellForecasts, FORECASTS_AT_ONCE, type CellWeather } from './cellForecasts';
+import {
+  createCellForecasts,
+  FORECASTS_AT_ONCE,
+  type CellForecasts,
+  type CellWeather,
+} from './cellForecasts';
 import { bookNextLooks, evaluateCell } from './evaluate';
 
 /** A commit waits for the disk, so cells that arrive close together share one. */
-export const CELLS_PER_COMMIT = 250;
+export const CELLS_PER_COMMIT = 500;
 const COMMIT_DELAY_MS = 25;
 
 export interface CustomCheck {
@@ -37,18 +42,22 @@ export function createCustomCheck(context: Context, onCommit: () => void): Custo
   /** Fetches a few cells at a time, and commits each without waiting for the others. */
   async function forEachCell(
     cells: readonly string[],
-    fetch: (cell: string) => Promise<CellWeather | null>,
+    fetch: CellForecasts['fetch'],
     write: (cell: string, weather: CellWeather | null) => void,
   ): Promise<void> {
-    const limit = pLimit(FORECASTS_AT_ONCE);
-    const outcomes = await Promise.allSettled(
-      cells.map(async (cell) => {
-        const weather = await limit(() => (stopping.aborted ? null : fetch(cell)));
-        if (!stopping.aborted) await commits.load(() => write(cell, weather));
-      }),
-    );
-    const failure = outcomes.find((outcome) => outcome.status === 'rejected');
-    if (failure) throw failure.reason;
+    const committing: Promise<unknown>[] = [];
+    const failures: unknown[] = [];
+    await pMap(
+      store.checks.describe(cells),
+      async (known) => {
+        const weather = stopping.aborted ? null : await fetch(known);
+        if (stopping.aborted) return;
+        const commit = commits.load(() => write(known.cell, weather));
+        committing.push(commit.catch((error: unknown) => failures.push(error)));
+      },
+      { concurrency: FORECASTS_AT_ONCE, stopOnError: false },
+    ).finally(() => Promise.all(committing));
+    if (failures.length) throw failures[0];
   }
 
   const underWay = new Set<string>();

@@ -8,7 +8,7 @@ import type { Series } from '@/core/forecast/fields';
 import type { Store } from '@/server/store';
 import type { Watch } from '@/server/store/alerts';
 
-import type { CellWeather } from './cellForecasts';
+import { issueTime, type CellWeather } from './cellForecasts';
 
 function trigger(store: Store, watch: Watch, series: Series, now: number): void {
   const alert = store.alerts.details(watch);
@@ -54,11 +54,10 @@ export function applyFinding(
   if (change === 'rearm') rearm(store, watch, seriesFor(watch, weather), now);
 }
 
-export function recordCheck(store: Store, { cell, forecast, fetchedAt }: CellWeather): void {
-  // A forecast dated in the future must not make every real one look overtaken.
-  store.checks.recordCell(cell, {
-    issuedAt: Math.min(forecast.issuedAt, fetchedAt),
-    checkedAt: fetchedAt,
+export function recordCheck(store: Store, weather: CellWeather): void {
+  store.checks.recordCell(weather.cell, {
+    issuedAt: issueTime(weather),
+    checkedAt: weather.fetchedAt,
   });
 }
 

@@ -2,7 +2,7 @@ import type { Database } from 'better-sqlite3';
 
 import type { QuietHours } from '@/core/alerts/quietHours';
 import type { AlertState } from '@/core/alerts/schema';
-import type { AlertType, Rule, WindowHours } from '@/core/alerts/types';
+import type { Rule } from '@/core/alerts/types';
 
 /** As little of an alert as a check needs to tell whether anything changes. */
 export interface Watch extends Rule {
@@ -41,15 +41,28 @@ export interface AlertTable {
   setDue(watch: Watch, dueAt: number | null): void;
 }
 
-type WatchRow = [
-  install: number,
-  slot: number,
-  type: AlertType,
-  threshold: number,
-  windowHours: WindowHours,
-  state: AlertState,
-];
 type Key = [cell: string, install: number, slot: number];
+
+/** The driver passes values to an SQL function in half the time that it takes to build rows. */
+function watchReader(db: Database): (cell: string) => Watch[] {
+  let cell = '';
+  let watches: Watch[] = [];
+  db.function('collectWatch', (install, slot, type, threshold, windowHours, state) => {
+    watches.push({ cell, install, slot, type, threshold, windowHours, state } as Watch);
+  });
+  const collect = db
+    .prepare<[string]>(
+      `
+    SELECT count(collectWatch(install, slot, type, threshold, windowHours, state))
+    FROM alerts WHERE cell = ?`,
+    )
+    .pluck();
+  return (wanted) => {
+    [cell, watches] = [wanted, []];
+    collect.get(cell);
+    return watches;
+  };
+}
 
 export function alertTable(db: Database): AlertTable {
   const byKey = 'WHERE cell = ? AND install = ? AND slot = ?';
@@ -66,11 +79,6 @@ export function alertTable(db: Database): AlertTable {
       "SELECT DISTINCT cell FROM alerts INDEXED BY alertsDue WHERE dueAt <= ? AND cell != ''",
     )
     .pluck();
-  const watchesIn = db
-    .prepare<[string], WatchRow>(
-      'SELECT install, slot, type, threshold, windowHours, state FROM alerts WHERE cell = ?',
-    )
-    .raw();
   const dueIn = db.prepare<[string, number], AlertRow & { phoneZone: string }>(`
     SELECT alerts.*, phoneZone FROM alerts JOIN installs ON installs.pk = install
     WHERE cell = ? AND dueAt <= ?`);
@@ -91,16 +99,7 @@ export function alertTable(db: Database): AlertTable {
     },
     watchedCells: () => watchedCells.all(),
     dueCells: (now) => dueCells.all(now),
-    watchesIn: (cell) =>
-      watchesIn.all(cell).map(([install, slot, type, threshold, windowHours, state]) => ({
-        cell,
-        install,
-        slot,
-        type,
-        threshold,
-        windowHours,
-        state,
-      })),
+    watchesIn: watchReader(db),
     dueIn: (cell, now) => dueIn.all(cell, now),
     details({ cell, install, slot }) {
       const row = details.get(cell, install, slot);

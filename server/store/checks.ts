@@ -1,5 +1,7 @@
 import type { Database } from 'better-sqlite3';
 
+import type { Position } from '@/core/places';
+
 export type CheckName = 'custom' | 'official';
 
 export interface CellCheck {
@@ -8,10 +10,17 @@ export interface CellCheck {
   checkedAt: number;
 }
 
+/** A cell, with the position of any place in it and the date of its newest forecast so far. */
+export interface KnownCell extends Position {
+  cell: string;
+  issuedAt: number;
+}
+
 export interface CheckTable {
   lastSuccess(name: CheckName): number | null;
   recordSuccess(name: CheckName, now: number): void;
   ofCell(cell: string): CellCheck | undefined;
+  describe(cells: readonly string[]): KnownCell[];
   recordCell(cell: string, check: CellCheck): void;
   pruneCells(before: number): void;
 }
@@ -24,12 +33,19 @@ export function checkTable(db: Database): CheckTable {
   const ofCell = db.prepare<[string], CellCheck>(
     'SELECT issuedAt, checkedAt FROM cells WHERE cell = ?',
   );
-  const recordCell = db.prepare('INSERT OR REPLACE INTO cells VALUES (?, ?, ?)');
+  const describe = db.prepare<[string], KnownCell>(`
+    SELECT value AS cell, lat, lon, coalesce(issuedAt, 0) AS issuedAt FROM json_each(?)
+    JOIN places ON pk = (SELECT pk FROM places WHERE cell = value LIMIT 1)
+    LEFT JOIN cells ON cells.cell = value`);
+  const recordCell = db.prepare(`
+    INSERT INTO cells VALUES (?, ?, ?)
+    ON CONFLICT DO UPDATE SET issuedAt = excluded.issuedAt, checkedAt = excluded.checkedAt`);
   const pruneCells = db.prepare('DELETE FROM cells WHERE checkedAt < ?');
   return {
     lastSuccess: (name) => lastSuccess.get(name) ?? null,
     recordSuccess: (name, now) => recordSuccess.run(name, now),
     ofCell: (cell) => ofCell.get(cell),
+    describe: (cells) => describe.all(JSON.stringify(cells)),
     recordCell: (cell, { issuedAt, checkedAt }) => recordCell.run(cell, issuedAt, checkedAt),
     pruneCells: (before) => pruneCells.run(before),
   };

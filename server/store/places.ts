@@ -17,8 +17,6 @@ export interface PlaceRow extends Position {
 export interface PlaceTable {
   find(place: number): PlaceRow | undefined;
   of(install: number): PlaceRow[];
-  /** Any place in the cell. */
-  inCell(cell: string): Position | undefined;
   dueForResolving(now: number): number[];
   save(install: number, place: Place, active: boolean): number;
   remove(place: number): void;
@@ -35,9 +33,6 @@ export interface PlaceTable {
 export function placeTable(db: Database): PlaceTable {
   const find = db.prepare<[number], PlaceRow>('SELECT * FROM places WHERE pk = ?');
   const of = db.prepare<[number], PlaceRow>('SELECT * FROM places WHERE install = ?');
-  const inCell = db.prepare<[string], Position>(
-    'SELECT lat, lon FROM places WHERE cell = ? LIMIT 1',
-  );
   const due = db
     .prepare<[number], number>(
       'SELECT pk FROM places WHERE resolveAt <= ? ORDER BY cell IS NOT NULL, resolveAt LIMIT 1000',
@@ -69,7 +64,6 @@ export function placeTable(db: Database): PlaceTable {
   return {
     find: (place) => find.get(place),
     of: (install) => of.all(install),
-    inCell: (cell) => inCell.get(cell),
     dueForResolving: (now) => due.all(now),
     save: (install, place, active) =>
       Number(upsert.get({ ...place, install, active: Number(active) })),

@@ -1,3 +1,5 @@
+import memoize from 'memoize';
+import QuickLru from 'quick-lru';
 import { parse } from 'tinyduration';
 
 import { HOUR } from '@/core/time/durations';
@@ -8,8 +10,7 @@ export interface HourSpan {
   end: number;
 }
 
-/** Reads "2024-05-21T13:00:00+00:00/P1DT2H". Null if it is not such an interval. */
-export function readInterval(validTime: string): HourSpan | null {
+function parseInterval(validTime: string): HourSpan | null {
   const [start = '', duration = ''] = validTime.split('/');
   try {
     const {
@@ -29,3 +30,9 @@ export function readInterval(validTime: string): HourSpan | null {
     return null;
   }
 }
+
+/**
+ * Reads "2024-05-21T13:00:00+00:00/P1DT2H". Null if it is not such an interval.
+ * Remembered, since every layer of every cell draws on the same few thousand.
+ */
+export const readInterval = memoize(parseInterval, { cache: new QuickLru({ maxSize: 10_000 }) });
