@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
 
 type Environment = Record<string, string>;
 
@@ -18,26 +19,28 @@ export function standInEnvironment(origin: string, live = false): Environment {
   };
 }
 
-/** Runs Expo's command line, which ends when this process does. Quiet, it prints only a failure. */
+/** Runs Expo's command line, which ends when this process does. Quiet, it returns its output. */
 export async function runExpo(
   args: string[],
   environment: Environment,
   { quiet } = { quiet: true },
-): Promise<void> {
+): Promise<string> {
   const child = spawn(process.execPath, ['node_modules/expo/bin/cli', ...args], {
     env: { ...process.env, ...SELF_CONTAINED, ...environment },
     stdio: quiet ? 'pipe' : 'inherit',
   });
-  let output = '';
-  for (const stream of [child.stdout, child.stderr])
-    stream?.on('data', (chunk) => (output += chunk));
   process.once('exit', () => child.kill());
-  const [code] = await once(child, 'close');
-  if (code) throw new Error(`${output}\nexpo ${args.join(' ')} failed`);
+  const [[code], output, errors] = await Promise.all([
+    once(child, 'close'),
+    child.stdout ? text(child.stdout) : '',
+    child.stderr ? text(child.stderr) : '',
+  ]);
+  if (code) throw new Error(`${output}${errors}\nexpo ${args.join(' ')} failed`);
+  return output;
 }
 
-export function exportWeb(folder: string, environment: Environment): Promise<void> {
-  return runExpo(['export', '--platform', 'web', '--output-dir', folder], {
+export async function exportWeb(folder: string, environment: Environment): Promise<void> {
+  await runExpo(['export', '--platform', 'web', '--output-dir', folder], {
     CI: '1',
     ...environment,
   });
