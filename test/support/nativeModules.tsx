@@ -22,6 +22,28 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 60, height: 60 }),
 }));
 
+// The map draws nothing: tests read its props, and spy on its commands.
+jest.mock('react-native-maps', () => {
+  const { Component } = jest.requireActual<typeof import('react')>('react');
+  class MapView extends Component<{ children: React.ReactNode }> {
+    animateToRegion() {}
+    animateCamera() {}
+    async getCamera() {
+      return { zoom: 7 };
+    }
+    render() {
+      return this.props.children;
+    }
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: () => null,
+    Polygon: () => null,
+    WMSTile: () => null,
+  };
+});
+
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
