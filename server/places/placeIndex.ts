@@ -5,7 +5,7 @@ import Database from 'better-sqlite3';
 
 import type { Position } from '@/core/places';
 
-import { nameKey, spelledOut, wordsOf } from './words';
+import { nameKey, soundKey, spelledOut, wordsOf } from './words';
 
 export interface Town extends Position {
   name: string;
@@ -29,6 +29,7 @@ export interface ZipCode extends Omit<Town, 'weight'> {
 
 export interface PlaceIndex {
   named(words: readonly string[]): IndexedTown[];
+  soundingLike(words: readonly string[]): IndexedTown[];
   /** The weightiest towns that have, in their name or region, a word for each of `words`. */
   holding(words: readonly string[]): IndexedTown[];
   around(position: Position): IndexedTown[];
@@ -43,11 +44,12 @@ export function placeIndexPath(folder = __dirname): string {
 }
 
 const TABLES = `
-  CREATE TABLE towns (name, region, state, lat, lon, weight, key, nameWords, regionWords);
+  CREATE TABLE towns (name, region, state, lat, lon, weight, key, sound, nameWords, regionWords);
   CREATE TABLE zipCodes (zip TEXT PRIMARY KEY, name, region, state, lat, lon) WITHOUT ROWID;
 `;
 const INDEXES = `
   CREATE INDEX townsByKey ON towns (key);
+  CREATE INDEX townsBySound ON towns (sound);
   CREATE INDEX townsByPosition ON towns (lat, lon);
   CREATE VIRTUAL TABLE townWords USING fts5(
     nameWords, regionWords, state,
@@ -59,7 +61,8 @@ const INDEXES = `
 export function writePlaceIndex(path: string, towns: Town[], zipCodes: ZipCode[]): void {
   const db = new Database(':memory:').exec(TABLES);
   const addTown = db.prepare(
-    'INSERT INTO towns VALUES (:name, :region, :state, :lat, :lon, :weight, :key, :nameWords, :regionWords)',
+    `INSERT INTO towns VALUES
+       (:name, :region, :state, :lat, :lon, :weight, :key, :sound, :nameWords, :regionWords)`,
   );
   const addZipCode = db.prepare(
     'INSERT OR IGNORE INTO zipCodes VALUES (:zip, :name, :region, :state, :lat, :lon)',
@@ -71,6 +74,7 @@ export function writePlaceIndex(path: string, towns: Town[], zipCodes: ZipCode[]
     addTown.run({
       ...town,
       key: nameKey(words),
+      sound: soundKey(words),
       nameWords: words.map(spelledOut).join(' '),
       regionWords: wordsOf(town.region).join(' '),
     });
@@ -89,6 +93,7 @@ export function openPlaceIndex(path: string): PlaceIndex {
   if (!existsSync(path)) throw new Error(`${path} is missing. Build it with "npm run places".`);
   const db = new Database(path, { readonly: true });
   const named = db.prepare<[string], IndexedTown>('SELECT * FROM towns WHERE key = ?');
+  const sounding = db.prepare<[string], IndexedTown>('SELECT * FROM towns WHERE sound = ?');
   const holding = db.prepare<[string], IndexedTown>(
     `SELECT * FROM towns WHERE rowid IN
        (SELECT rowid FROM townWords WHERE townWords MATCH ? ORDER BY rowid LIMIT 40)`,
@@ -102,6 +107,7 @@ export function openPlaceIndex(path: string): PlaceIndex {
   );
   return {
     named: (words) => named.all(nameKey(words)),
+    soundingLike: (words) => sounding.all(soundKey(words)),
     // Words hold only letters and digits, and the quotes keep "near" or "not" from being operators.
     holding: (words) =>
       holding.all(words.map((word) => `("${word}"* OR "${spelledOut(word)}")`).join(' AND ')),

@@ -71,20 +71,48 @@ test.each([
   ['charleston w va', 'Charleston, West Virginia'],
   ['lacrosse wi', 'La Crosse, Wisconsin'],
   ['coeur d’alene', "Coeur d'Alene, Idaho"],
+  ['LA', 'Los Angeles, California'],
+  ['la crosse', 'La Crosse, Wisconsin'],
+  ['san fran', 'San Francisco, California'],
+  ['st pete', 'St. Petersburg, Florida'],
+  ['nola', 'New Orleans, Louisiana'],
+  ['Jackson Hole, WY', 'Jackson, Wyoming'],
+  ['maui', 'Kahului, Hawaii'],
+  ['29 palms ca', 'Twentynine Palms, California'],
+  ['kansas city ks', 'Kansas City, Kansas'],
+  ['springfield mass', 'Springfield, Massachusetts'],
+  ['winston salem', 'Winston-Salem, North Carolina'],
+  ['lees summit', "Lee's Summit, Missouri"],
+  ['bend or', 'Bend, Oregon'],
+  ['florida', 'Jacksonville, Florida'],
+  ['guam', 'Dededo, Guam'],
+  ['weather in denver', 'Denver, Colorado'],
+  ['80302 boulder', 'Boulder, Colorado 80302'],
+  ['cincinatti', 'Cincinnati, Ohio'],
+  ['tuscon az', 'Tucson, Arizona'],
+  ['pheonix', 'Phoenix, Arizona'],
+  ['san fransisco', 'San Francisco, California'],
+  ['bolder mt', 'Boulder, Montana'],
+  ['vancouver bc', 'Vancouver, Canada'],
+  ['Cambridge, UK', 'Cambridge, United Kingdom'],
   ['toronto ontario', 'Toronto, Canada'],
 ])('“%s” puts %s first, without asking the Census', async (text, first) => {
   expect((await listFor(text))[0]).toBe(first);
   expect(censusRequests).toBe(0);
 });
 
-test.each(['39.74, -104.99', '39.74 −104.99', '(39.74,-104.99)', '39.74° N, 104.99° W'])(
-  '“%s” is that very spot',
-  async (text) => {
-    expect((await search(text)).places).toEqual([
-      { name: '39.74, −104.99', region: 'Near Denver, Colorado', lat: 39.74, lon: -104.99 },
-    ]);
-  },
-);
+test.each([
+  '39.74, -104.99',
+  '39.74 −104.99',
+  '(39.74,-104.99)',
+  '39.74° N, 104.99° W',
+  'N39.74 W104.99',
+  `39°44'24.0"N 104°59'24.0"W`,
+])('“%s” is that very spot', async (text) => {
+  expect((await search(text)).places).toEqual([
+    { name: '39.74, −104.99', region: 'Near Denver, Colorado', lat: 39.74, lon: -104.99 },
+  ]);
+});
 
 test('“paris” offers France and Texas, and tells which is in the US', async () => {
   expect((await search('paris')).places.slice(0, 2)).toMatchObject([

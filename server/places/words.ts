@@ -38,6 +38,14 @@ export function nameKey(words: readonly string[]): string {
   return words.map(spelledOut).join('');
 }
 
+/** The same for a name and its usual misspellings, which are in its vowels and doubled letters. */
+export function soundKey(words: readonly string[]): string {
+  return nameKey(words)
+    .replace(/c(?!h)|z/g, 's')
+    .replace(/(.)\1+/g, '$1')
+    .replace(/(?!^)[aeiouyh]/g, '');
+}
+
 /** Whether `typed` is `word`, its start or its abbreviation. */
 export function standsFor(typed: string, word = ''): boolean {
   return word.startsWith(typed) || word === spelledOut(typed);
