@@ -9,7 +9,7 @@ import type { Position } from '@/core/places';
 import { createAlertServer, type AlertServer, type ServerOptions } from '@/server/alertServer';
 import { readSettings } from '@/server/settings';
 
-import { censusRoutes } from './census/routes';
+import { censusRoutes, type SampleCensus } from './census/routes';
 import type { Controlled } from './control/actions';
 import { controlRoutes } from './control/routes';
 import { LocalPush } from './localPush';
@@ -40,6 +40,7 @@ export interface StackOptions extends Pick<ServerOptions, 'patience' | 'logger'>
 export interface Stack extends Controlled {
   /** One origin for the app, with /api, /nws, /census, /radar-service and /control under it. */
   url: string;
+  census: SampleCensus;
   /** Its schedule is not started. */
   server: AlertServer;
   now(): number;
@@ -82,7 +83,8 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
   await gateway.register(recording?.routes ?? weatherRoutes(controlled.weather), {
     prefix: '/nws',
   });
-  await gateway.register(censusRoutes, { prefix: '/census' });
+  const census: SampleCensus = { fault: null };
+  await gateway.register(censusRoutes, { prefix: '/census', census });
   await gateway.register(radarRoutes(controlled.radar), { prefix: '/radar-service' });
   await gateway.register(controlRoutes(controlled), { prefix: '/control' });
   if (web) {
@@ -118,6 +120,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
   const stack: Stack = {
     ...controlled,
     url,
+    census,
     now,
     server: await startServer(),
     async restartServer({ loseDatabase } = { loseDatabase: false }) {

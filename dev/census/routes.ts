@@ -1,6 +1,7 @@
 import type { FastifyPluginAsync } from 'fastify';
 
 import { QUERY_LIMIT } from '@/core/placeSearch';
+import { answerWith, type Fault } from '@/dev/weather/faults';
 import { wordsOf } from '@/server/places/words';
 
 /** Government buildings, as address, latitude and longitude. */
@@ -20,11 +21,20 @@ function isAskedFor(known: string, asked: string): boolean {
   );
 }
 
+/** How the stand-in behaves, which tests change. */
+export interface SampleCensus {
+  fault: Fault | null;
+}
+
 /** Stands in for the Census geocoder, with a fixed list. */
-export const censusRoutes: FastifyPluginAsync = async (app) => {
+export const censusRoutes: FastifyPluginAsync<{ census: SampleCensus }> = async (
+  app,
+  { census },
+) => {
   app.get<{ Querystring: { address?: string; benchmark?: string } }>(
     '/geocoder/locations/onelineaddress',
     async ({ query: { address = '', benchmark } }, reply) => {
+      if (census.fault) return answerWith(reply, census.fault);
       const refuse = (error: string): unknown =>
         reply.code(400).send({ errors: [error], status: '400' });
       if (!benchmark) return refuse('A benchmark is required');

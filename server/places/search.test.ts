@@ -2,27 +2,24 @@ import fc from 'fast-check';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { findingsSchema, type Findings } from '@/core/placeSearch';
-import { censusRoutes } from '@/dev/census/routes';
-import { answerWith, FAULTS, type Fault } from '@/dev/weather/faults';
+import { censusRoutes, type SampleCensus } from '@/dev/census/routes';
+import { FAULTS, type Fault } from '@/dev/weather/faults';
 import { createAlertServer, type AlertServer } from '@/server/alertServer';
 import { readSettings } from '@/server/settings';
 
 import { createPlaceFinder } from './search';
 
-let census: FastifyInstance;
+const census: SampleCensus = { fault: null };
+let gateway: FastifyInstance;
 let server: AlertServer;
-let fault: Fault | null;
 let censusRequests: number;
 let logged: string;
 
 beforeAll(async () => {
-  census = Fastify({ forceCloseConnections: true });
-  census.addHook('onRequest', async (_request, reply) => {
-    censusRequests++;
-    if (fault) return answerWith(reply, fault);
-  });
-  await census.register(censusRoutes, { prefix: '/census' });
-  const url = await census.listen({ host: '127.0.0.1', port: 0 });
+  gateway = Fastify({ forceCloseConnections: true });
+  gateway.addHook('onRequest', async () => void censusRequests++);
+  await gateway.register(censusRoutes, { prefix: '/census', census });
+  const url = await gateway.listen({ host: '127.0.0.1', port: 0 });
   server = await createAlertServer({
     settings: readSettings({
       FAIRBELL_DB: ':memory:',
@@ -34,11 +31,11 @@ beforeAll(async () => {
   });
 });
 beforeEach(() => {
-  fault = null;
+  census.fault = null;
   censusRequests = 0;
   logged = '';
 });
-afterAll(() => Promise.all([server.close(), census.close()]));
+afterAll(() => Promise.all([server.close(), gateway.close()]));
 
 const ask = (q: string) => server.http.inject(`/places?${new URLSearchParams({ q })}`);
 const search = async (q: string) => (await ask(q)).json<Findings>();
@@ -138,7 +135,7 @@ test.each<[string, Fault]>([
   ['serves a firewall page', { status: 200, type: 'text/html', body: '<h1>Request Rejected</h1>' }],
   ['never answers', 'hang'],
 ])('when the Census %s, an address still gives its town and is not logged', async (_how, given) => {
-  fault = given;
+  census.fault = given;
   expect(await search('200 W 24th St, Cheyenne, WY')).toMatchObject({
     places: [{ name: 'Cheyenne' }],
     addressSearchDown: true,
