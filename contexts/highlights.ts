@@ -10,7 +10,7 @@ import { usePreference } from './preferences';
 import { useActiveIds } from './tier';
 
 /** Words a place's forecast values, and marks those in the range of its alerts. */
-export function useHighlighter({ id }: Place, { hours }: Forecast): Highlighter {
+export function useHighlighter({ id }: Place, { hours }: Pick<Forecast, 'hours'>): Highlighter {
   const alerts = useCustomAlerts();
   const active = useActiveIds();
   const [units] = usePreference('units');
