@@ -7,7 +7,7 @@ import { Page } from '@/components/ui/Page';
 import { useHoldings } from '@/contexts/holdings';
 import { stoppedWords } from '@/core/downgrade';
 
-const TITLE = 'What stays active';
+const TITLE = 'Keep active';
 
 export default function Downgrade(): ReactNode {
   const holdings = useHoldings();

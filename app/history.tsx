@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { EventList } from '@/components/history/EventList';
+import { MissingEntries } from '@/components/history/MissingEntries';
 import type { IconAction } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
@@ -23,7 +24,7 @@ export default function History(): ReactNode {
 
   if (events.length === 0) {
     return (
-      <Page title="History">
+      <Page title="History" footer={<MissingEntries />}>
         <Notice
           icon="history"
           title="No notifications yet"
@@ -38,7 +39,11 @@ export default function History(): ReactNode {
     onPress: () => unmark(marked),
   };
   return (
-    <Screen title="History" right={marked.length > 0 ? readAll : undefined}>
+    <Screen
+      title="History"
+      right={marked.length > 0 ? readAll : undefined}
+      footer={<MissingEntries />}
+    >
       <EventList events={events} unmarked={unmarked} onOpen={(id) => unmark([id])} />
     </Screen>
   );

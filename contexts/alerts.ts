@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import type { AlertTerms } from '@/core/alerts/form';
 import type { CustomAlert } from '@/core/alerts/schema';
 import { toIso } from '@/core/time/durations';
 import { now } from '@/device/clock';
@@ -14,14 +15,9 @@ export function useCustomAlerts(): CustomAlert[] {
   return useStore(useDevice().records.alerts);
 }
 
-export type AlertDraft = Pick<
-  CustomAlert,
-  'type' | 'locationId' | 'threshold' | 'windowHours' | 'quietStart' | 'quietEnd'
->;
-
 export interface AlertActions {
-  add(draft: AlertDraft): void;
-  edit(id: string, draft: AlertDraft): void;
+  add(terms: AlertTerms): void;
+  edit(id: string, terms: AlertTerms): void;
   setEnabled(id: string, enabled: boolean): void;
   remove(id: string): void;
 }
@@ -32,10 +28,10 @@ function alertActions({ alerts }: Records): AlertActions {
       alerts.getState().map((alert) => (alert.id === id ? { ...alert, ...changes } : alert)),
     );
   return {
-    add: (draft) =>
+    add: (terms) =>
       void alerts.set([
         ...alerts.getState(),
-        { ...draft, id: randomUUID(), enabled: true, createdAt: toIso(now()) },
+        { ...terms, id: randomUUID(), enabled: true, createdAt: toIso(now()) },
       ]),
     edit: change,
     setEnabled: (id, enabled) =>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
-import { isLowerTier, withKept, type Holdings } from '@/core/downgrade';
+import { withKept, type Holdings } from '@/core/downgrade';
 import { INSTALL_LIMITS } from '@/core/install';
 import { offerFor, type Offer } from '@/core/planWords';
 import { TIER_LIMITS, tierSchema, type ActiveIds, type Tier, type TierLimits } from '@/core/tiers';
@@ -40,33 +40,41 @@ export function useKeep(): (chosen: ActiveIds) => void {
   };
 }
 
+type TierListener = (holdings: Holdings, before: Tier) => void;
+
 async function watchTier(
   { storage, records }: Device,
-  onFall: (holdings: Holdings) => void,
+  onChange: TierListener,
 ): Promise<() => void> {
   const tierNow = (): Tier => records.standing.getState()?.tier ?? 'free';
   const atLaunch = tierNow();
   // Stored, because the background task can learn of an expiry while no screen is open.
-  const seen = await storage.open<Tier>({ name: 'seenTier', schema: tierSchema, fallback: 'free' });
+  const seen = await storage.open<Tier>({
+    name: 'seenTier',
+    schema: tierSchema,
+    fallback: atLaunch,
+  });
 
   function see(tier: Tier): void {
     const before = seen.getState();
-    if (tier === before) return;
     void seen.set(tier);
-    if (isLowerTier(tier, before))
-      onFall({ tier, places: records.places.getState(), alerts: records.alerts.getState() });
+    if (tier === before) return;
+    onChange(
+      { tier, places: records.places.getState(), alerts: records.alerts.getState() },
+      before,
+    );
   }
   see(atLaunch);
   see(tierNow());
   return records.standing.subscribe(() => see(tierNow()));
 }
 
-/** Calls `tell` once for each fall to a lower tier. */
-export function useTierFalls(tell: (holdings: Holdings) => void): void {
+/** Calls `tell` once for each change of tier. */
+export function useTierChanges(tell: TierListener): void {
   const device = useDevice();
-  const onFall = useEffectEvent(tell);
+  const onChange = useEffectEvent(tell);
   useEffect(() => {
-    const watching = watchTier(device, (holdings) => onFall(holdings));
+    const watching = watchTier(device, (holdings, before) => onChange(holdings, before));
     return () => void watching.then((stop) => stop());
   }, [device]);
 }

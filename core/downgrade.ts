@@ -1,5 +1,6 @@
 import type { CustomAlert } from './alerts/schema';
 import type { Place } from './places';
+import { planName } from './planWords';
 import { counted, joined } from './text';
 import {
   activeIds,
@@ -34,6 +35,29 @@ export function stoppedWords({ tier, places, alerts }: Holdings): string | null 
     ' and ',
   );
   return words ? `${words}.` : null;
+}
+
+/** False when only a plan can help, as on the free tier with a single place. */
+export function hasChoice({ tier, places, alerts }: Holdings): boolean {
+  const limits = TIER_LIMITS[tier];
+  return places.length > limits.places || (limits.alerts > 0 && alerts.length > limits.alerts);
+}
+
+export function remedyWords(holdings: Holdings): string {
+  const step = hasChoice(holdings) ? 'Choose what stays active' : 'Renew to bring your alerts back';
+  return `Nothing was deleted. ${step}.`;
+}
+
+/** Null for a change that neither stops nor restores anything. */
+export function tierChangeNews(
+  holdings: Holdings,
+  before: Tier,
+): { title: string; body: string; needsRemedy: boolean } | null {
+  const { tier } = holdings;
+  const title = tier === 'free' ? 'Your plan has ended' : `Your plan is now ${planName(tier)}`;
+  if (stoppedWords(holdings)) return { title, body: remedyWords(holdings), needsRemedy: true };
+  if (!stoppedWords({ ...holdings, tier: before })) return null;
+  return { title, body: 'Everything is active again.', needsRemedy: false };
 }
 
 export function withKept<Item extends { id: string }>(

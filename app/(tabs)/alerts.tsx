@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AlertList } from '@/components/alerts/AlertList';
 import { BrowseTypes } from '@/components/alerts/BrowseTypes';
@@ -8,6 +9,7 @@ import { Obstacles } from '@/components/alerts/Obstacles';
 import { Notice } from '@/components/ui/Notice';
 import { RailScroll } from '@/components/ui/RailScroll';
 import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/components/ui/theme';
 import { useToast } from '@/components/ui/Toasts';
 import { useCustomAlerts } from '@/contexts/alerts';
 import { useUnreadCount } from '@/contexts/history';
@@ -19,16 +21,25 @@ export default function CustomAlerts(): ReactNode {
   const unread = useUnreadCount();
   const room = useAlertRoom();
   const toast = useToast();
+  const { largeText } = useTheme();
 
   function add(): void {
     if (room === 'full') toast({ title: ALERTS_FULL, body: 'Delete one to add another.' });
     else router.push(room === 'open' ? '/alert-editor' : '/paywall?limit=alerts');
   }
 
+  // In large text a pinned line would leave the list little room.
+  const pinned = !largeText && alerts.length > 0;
+  const header = (
+    <View>
+      <Obstacles />
+      {!pinned && <LastChecked />}
+    </View>
+  );
   return (
     <Screen
       tab
-      title="Custom alerts"
+      title={largeText ? 'Alerts' : 'Custom alerts'}
       left={{
         icon: 'history',
         label: unread ? `History, ${unread} new` : 'History',
@@ -36,13 +47,13 @@ export default function CustomAlerts(): ReactNode {
         onPress: () => router.push('/history'),
       }}
       right={{ icon: 'add', label: 'Add alert', onPress: add }}
-      footer={<LastChecked />}
+      footer={pinned && <LastChecked />}
     >
       {alerts.length > 0 ? (
-        <AlertList />
+        <AlertList header={header} />
       ) : (
-        <RailScroll>
-          <Obstacles />
+        <RailScroll contentContainerStyle={styles.empty}>
+          {header}
           <Notice
             icon="notifications-none"
             title="No custom alerts yet"
@@ -55,3 +66,5 @@ export default function CustomAlerts(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ empty: { gap: 0 } });

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Page } from '@/components/ui/Page';
 import { Spread } from '@/components/ui/Spread';
 import { WordButton } from '@/components/ui/WordButton';
-import { useAlertActions } from '@/contexts/alerts';
+import { useAlertActions, useCustomAlerts } from '@/contexts/alerts';
 import { useAlertRoom, useOffer } from '@/contexts/holdings';
 import { useNotificationAccess } from '@/contexts/notifications';
-import { usePlaces } from '@/contexts/places';
 import { useActiveIds } from '@/contexts/tier';
+import { silenceWarning, twinWarning } from '@/core/alerts/editorWords';
 import type { AlertTerms } from '@/core/alerts/form';
 import type { CustomAlert } from '@/core/alerts/schema';
 import { editRearms } from '@/core/alerts/states';
@@ -33,8 +33,8 @@ export interface Subject {
 /** Over the limit a new alert can be tried on the forecast, but not saved. */
 export function AlertEditor({ opening, saved }: Subject): ReactNode {
   const editing = useAlertForm(opening);
-  const { form, typed, terms, changed } = editing;
-  const place = usePlaces().find(({ id }) => id === form.locationId);
+  const { form, place, typed, terms, changed } = editing;
+  const others = useCustomAlerts().filter(({ id }) => id !== saved?.id);
   const { add, edit, remove } = useAlertActions();
   const { permission, ask } = useNotificationAccess();
   const held = useHeldAlerts().get(saved?.id ?? '');
@@ -64,9 +64,9 @@ export function AlertEditor({ opening, saved }: Subject): ReactNode {
 
   function caveat(): string | null {
     if (room !== 'open') return room === 'full' ? ALERTS_FULL : offer.headline;
-    if (!saved || done) return null;
-    if (!active.alerts.has(saved.id)) return 'This alert is suspended on your plan.';
-    return saved.enabled ? null : 'This alert is off. Switch it on in the list.';
+    if (done) return null;
+    const silence = saved && silenceWarning(saved, active.alerts.has(saved.id));
+    return silence ?? (terms && twinWarning(terms, others));
   }
 
   const mainAction =
@@ -75,7 +75,7 @@ export function AlertEditor({ opening, saved }: Subject): ReactNode {
       : { label: 'Save', onPress: save, disabled: !terms || room === 'full' };
   const footer = (
     <>
-      {caveat() && <Hint warns>{caveat()}</Hint>}
+      <Hint warns>{caveat()}</Hint>
       <Spread>
         {saved && <DeleteAlert alert={saved} onDelete={() => deleteAlert(saved)} />}
         <WordButton {...mainAction} style={styles.mainAction} />

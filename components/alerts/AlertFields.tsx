@@ -6,9 +6,11 @@ import { ChoiceSetting } from '@/components/ui/ChoiceSetting';
 import { Section } from '@/components/ui/Section';
 import { usePlaces } from '@/contexts/places';
 import { useActiveIds } from '@/contexts/tier';
-import { ALERT_KINDS, ALERT_TYPES, USUAL_WINDOW, WINDOWS } from '@/core/alerts/types';
+import { READ_ONLY, windowNote } from '@/core/alerts/editorWords';
+import { ALERT_KINDS, ALERT_TYPES, WINDOWS } from '@/core/alerts/types';
 
 import { Hint } from './Hint';
+import { PlaceWarning } from './PlaceWarning';
 import { QuietHoursFields } from './QuietHoursFields';
 import { ThresholdField } from './ThresholdField';
 import type { Editing } from './useAlertForm';
@@ -19,10 +21,9 @@ const TYPE_CHOICES = ALERT_TYPES.map((value) => ({
   note: ALERT_KINDS[value].use,
 }));
 const WINDOW_CHOICES = WINDOWS.map((value) => ({ value, label: `${value} h` }));
-const READ_ONLY = 'Read-only on your plan';
 
 export function AlertFields({ editing }: { editing: Editing }): ReactNode {
-  const { form, typed, change, changeType } = editing;
+  const { form, place, typed, change, changeType } = editing;
   const activePlaces = useActiveIds().places;
   const placeChoices = usePlaces().map(({ id, name }) => ({
     value: id,
@@ -50,9 +51,7 @@ export function AlertFields({ editing }: { editing: Editing }): ReactNode {
           value={form.locationId}
           onChange={(locationId) => change({ locationId })}
         />
-        {!activePlaces.has(form.locationId) && (
-          <Hint warns>{READ_ONLY}, so its alerts are suspended.</Hint>
-        )}
+        {place && <PlaceWarning type={form.type} place={place} />}
       </View>
       <Section caption="Look ahead">
         <Choices
@@ -62,13 +61,7 @@ export function AlertFields({ editing }: { editing: Editing }): ReactNode {
           value={form.windowHours}
           onChange={(windowHours) => change({ windowHours })}
         />
-        {form.windowHours > USUAL_WINDOW && (
-          <Hint>
-            At {form.windowHours} h, several{' '}
-            {form.type === 'tempBelow' ? 'cold nights' : 'such days'} in a row are one alert. Choose{' '}
-            {USUAL_WINDOW} h to hear about each.
-          </Hint>
-        )}
+        <Hint>{windowNote(form)}</Hint>
       </Section>
       <QuietHoursFields form={form} onChange={change} />
     </>

@@ -1,21 +1,23 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 
 import { RailList } from '@/components/ui/RailList';
 import { useHoldings } from '@/contexts/holdings';
+import { useSyncStatus } from '@/contexts/sync';
 import { useActiveIds } from '@/contexts/tier';
 import type { CustomAlert } from '@/core/alerts/schema';
+import { isUnsynced, stateOnPhone, unsentWords } from '@/core/alerts/status';
 
 import { AlertRow } from './AlertRow';
 import { BrowseTypes } from './BrowseTypes';
-import { Obstacles } from './Obstacles';
 import { useHeldAlerts } from './useHeldAlerts';
 
-export function AlertList(): ReactNode {
+export function AlertList({ header }: { header: ReactElement }): ReactNode {
   const { tier, places, alerts } = useHoldings();
   const active = useActiveIds();
   const held = useHeldAlerts();
+  const { refusal } = useSyncStatus();
   const list = useRef<FlashListRef<CustomAlert>>(null);
   const seenCount = useRef(alerts.length);
 
@@ -32,7 +34,7 @@ export function AlertList(): ReactNode {
       ref={list}
       data={alerts}
       keyExtractor={({ id }) => id}
-      ListHeaderComponent={Obstacles}
+      ListHeaderComponent={header}
       ListFooterComponent={tier === 'free' ? <BrowseTypes /> : null}
       renderItem={({ item }) => {
         const place = places.find(({ id }) => id === item.locationId);
@@ -40,8 +42,8 @@ export function AlertList(): ReactNode {
           <AlertRow
             alert={item}
             place={place}
-            held={held.get(item.id)}
-            suspended={!active.alerts.has(item.id)}
+            state={stateOnPhone(active.alerts.has(item.id), held.get(item.id))}
+            unsent={isUnsynced(item, held.get(item.id)) ? unsentWords(refusal) : null}
           />
         ) : null;
       }}

@@ -11,21 +11,12 @@ import { Touch } from '@/components/ui/Touch';
 import { Words } from '@/components/ui/Words';
 import { useAlertActions } from '@/contexts/alerts';
 import { useWatchedValues } from '@/contexts/watchedValues';
-import { quietWords } from '@/core/alerts/quietHours';
-import type { CustomAlert } from '@/core/alerts/schema';
-import {
-  isUnsynced,
-  noForecastWords,
-  quietUntil,
-  watchStatus,
-  type HeldAlert,
-  type StatusLine,
-} from '@/core/alerts/status';
-import { alertTitle, outlookFor } from '@/core/alerts/words';
+import type { AlertState, CustomAlert } from '@/core/alerts/schema';
+import { rowStatus, timingWords } from '@/core/alerts/status';
+import { alertTitle } from '@/core/alerts/words';
 import type { Place } from '@/core/places';
 import { joined } from '@/core/text';
 
-export const PENDING_SYNC = 'Pending sync';
 /** Room is kept for the chip, so that nothing moves while an edit is sent. */
 export const CHIP_HEIGHT = TYPE.caption.line + 2;
 
@@ -34,41 +25,37 @@ const PADDING = 11;
 interface Props {
   alert: CustomAlert;
   place: Place;
-  held: HeldAlert | undefined;
-  suspended: boolean;
+  state: AlertState;
+  /** Says that the server lacks this version of the alert. */
+  unsent: string | null;
 }
 
-export function AlertRow({ alert, place, held, suspended }: Props): ReactNode {
-  const { series, failure, reader } = useWatchedValues(alert.type, place);
+export function AlertRow({ alert, place, state, unsent }: Props): ReactNode {
+  const watched = useWatchedValues(alert.type, place);
   const { setEnabled } = useAlertActions();
-  const titleLine = TYPE.row.line * Math.min(useTheme().textScale, TYPE.row.mostScale);
+  const { textScale } = useTheme();
+  const titleLine = TYPE.row.line * Math.min(textScale, TYPE.row.mostScale);
 
-  function status(): StatusLine {
-    if (suspended) return { words: 'Suspended', notable: false };
-    if (!alert.enabled) return { words: 'Off', notable: false };
-    if (!series) return { words: noForecastWords(failure), notable: false };
-    const heldUntil = held?.state === 'triggered' ? null : quietUntil(alert, reader);
-    return watchStatus(alert.type, outlookFor(alert, series, reader), heldUntil);
-  }
-
-  const title = alertTitle(alert, reader.units);
-  const quiet = quietWords(alert, reader.clock.hour12);
-  const terms = [place.name, `next ${alert.windowHours} h`, quiet && `quiet ${quiet}`];
-  const { words, notable } = status();
-  const pending = isUnsynced(alert, held);
+  const { units, clock } = watched.reader;
+  const suspended = state === 'suspended';
+  const running = alert.enabled && !suspended;
+  const title = alertTitle(alert, units);
+  const terms = [place.name, ...timingWords(alert, clock.hour12)];
+  const { words, notable } = rowStatus(alert, state, watched);
+  const stale = running && watched.stale && 'Stale';
   return (
     <View style={styles.row}>
       <View style={{ marginTop: PADDING + (titleLine - SPACE.touch) / 2 }}>
         <DotSwitch
           bare
           label={`${title}, ${place.name}`}
-          on={alert.enabled && !suspended}
+          on={running}
           disabled={suspended}
           onChange={(on) => setEnabled(alert.id, on)}
         />
       </View>
       <Touch
-        aria-label={joined([joined([title, ...terms], ', '), words, pending && PENDING_SYNC], '. ')}
+        aria-label={joined([joined([title, ...terms], ', '), words, stale, unsent], '. ')}
         onPress={() => router.push({ pathname: '/alert-editor', params: { id: alert.id } })}
         style={styles.words}
       >
@@ -81,9 +68,15 @@ export function AlertRow({ alert, place, held, suspended }: Props): ReactNode {
         <View style={styles.status}>
           <Words size="caption" tone={notable ? 'accent' : 'muted'} style={styles.statusWords}>
             {words}
-            {notable && <Icon name="notifications" size={13} tone="accent" />}
+            {notable && (
+              <>
+                &nbsp;
+                <Icon name="notifications" size={13 * textScale} tone="accent" />
+              </>
+            )}
           </Words>
-          {pending && <Chip label={PENDING_SYNC} />}
+          {stale && <Chip label={stale} tone="accent" />}
+          {unsent !== null && <Chip label={unsent} />}
         </View>
       </Touch>
     </View>

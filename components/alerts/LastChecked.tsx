@@ -8,9 +8,9 @@ import { useCustomAlerts } from '@/contexts/alerts';
 import { useReader } from '@/contexts/clock';
 import { useIsOnline, useSyncStatus } from '@/contexts/sync';
 import { useActiveIds } from '@/contexts/tier';
-import { checkStatus, isUnsynced } from '@/core/alerts/status';
+import { checkStatus, isUnsynced, unsentWords } from '@/core/alerts/status';
 
-import { CHIP_HEIGHT, PENDING_SYNC } from './AlertRow';
+import { CHIP_HEIGHT } from './AlertRow';
 import { useHeldAlerts } from './useHeldAlerts';
 
 /** When the server last looked, and any unsent change that no row shows, such as a deletion. */
@@ -18,7 +18,7 @@ export function LastChecked(): ReactNode {
   const alerts = useCustomAlerts();
   const active = useActiveIds();
   const held = useHeldAlerts();
-  const { pending, standing } = useSyncStatus();
+  const { pending, refusal, standing } = useSyncStatus();
   const { words, notable } = checkStatus(standing?.checkedAt ?? null, useIsOnline(), useReader());
   const anyRunning = alerts.some(({ id, enabled }) => enabled && active.alerts.has(id));
   const pendingUnseen = pending && !alerts.some((alert) => isUnsynced(alert, held.get(alert.id)));
@@ -29,7 +29,7 @@ export function LastChecked(): ReactNode {
           {words}
         </Words>
       )}
-      {pendingUnseen && <Chip label={PENDING_SYNC} />}
+      {pendingUnseen && <Chip label={unsentWords(refusal)} />}
     </Spread>
   );
 }

@@ -18,6 +18,7 @@ export function Obstacles(): ReactNode {
     <View style={styles.callouts} aria-live="polite">
       {permission === 'denied' && (
         <Callout
+          icon="notifications-off"
           title="Notifications are off"
           detail={`Alerts only show in History. ${remedy}`}
           onPress={openSettings ?? undefined}
@@ -25,6 +26,7 @@ export function Obstacles(): ReactNode {
       )}
       {permission === 'unasked' && (
         <Callout
+          icon="notifications-none"
           title="Turn on notifications"
           detail="Until you do, alerts only show in History."
           onPress={ask}
@@ -32,6 +34,7 @@ export function Obstacles(): ReactNode {
       )}
       {refusal !== null && (
         <Callout
+          icon="sync-problem"
           title="Your latest changes weren’t accepted"
           detail="They’re saved on this phone, but your alerts still run as they did before. Undo the last change, or update Fairbell."
         />
@@ -41,4 +44,4 @@ export function Obstacles(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ callouts: { gap: 6, paddingBottom: 8 } });
+const styles = StyleSheet.create({ callouts: { paddingBottom: 8 } });

@@ -7,12 +7,12 @@ import { thresholdText, type AlertForm } from '@/core/alerts/form';
 import { previewStatus, windowChart } from '@/core/alerts/preview';
 import { noForecastWords } from '@/core/alerts/status';
 import type { Place } from '@/core/places';
-import { shortTime, zoneName } from '@/core/time/words';
+import { joined } from '@/core/text';
+import { zoneName } from '@/core/time/words';
 
 import { Hint } from './Hint';
 
-const CAPTION = 'On the current forecast';
-const LABELS = 3;
+const CAPTION = 'On the forecast';
 const BLANK: Stem = { value: null, tone: 'dim' };
 
 interface Props {
@@ -25,7 +25,7 @@ interface Props {
 
 /** Holds the alert against the real forecast as it is edited. */
 export function Preview({ form, threshold, place, announced }: Props): ReactNode {
-  const { series, failure, reader } = useWatchedValues(form.type, place);
+  const { series, failure, stale, reader } = useWatchedValues(form.type, place);
   if (!series || threshold === undefined) {
     const stems = new Array<Stem>(form.windowHours).fill(BLANK);
     return (
@@ -38,19 +38,15 @@ export function Preview({ form, threshold, place, announced }: Props): ReactNode
 
   const { units, clock, now } = reader;
   const terms = { ...form, threshold };
-  const { hours, range } = windowChart(terms, series, now);
+  const { hours, range } = windowChart(terms, series, reader);
   const { words, notable } = previewStatus(terms, series, announced, reader);
   const matching = hours.filter(({ matches }) => matches).length;
-  const stems = hours.map(({ time, value, matches }, index): Stem => ({
+  const stems = hours.map(({ value, matches, label }): Stem => ({
     ...(value === null ? BLANK : { value, tone: matches ? 'accent' : 'ink' }),
-    // Each label sits in the middle of its share of the window, clear of the edges.
-    label:
-      (index * LABELS) % form.windowHours === form.windowHours / 2
-        ? shortTime(time, clock)
-        : undefined,
+    label,
   }));
   return (
-    <Section caption={CAPTION} aside={zoneName(now, clock)}>
+    <Section caption={CAPTION} aside={joined([stale && 'Stale', zoneName(now, clock)])}>
       <StemChart
         says={`Chart of the next ${form.windowHours} hours, with ${matching} past the threshold.`}
         stems={stems}

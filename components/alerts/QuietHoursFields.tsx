@@ -5,7 +5,8 @@ import { Choices } from '@/components/ui/Choices';
 import { Section } from '@/components/ui/Section';
 import { Spread } from '@/components/ui/Spread';
 import { useClock } from '@/contexts/clock';
-import { quietFault, quietOutlastsWindow, type AlertForm } from '@/core/alerts/form';
+import { quietWarning } from '@/core/alerts/editorWords';
+import { quietFault, type AlertForm } from '@/core/alerts/form';
 import {
   NO_QUIET_HOURS,
   OVERNIGHT_QUIET,
@@ -28,7 +29,6 @@ export function QuietHoursFields({ form, onChange }: Props): ReactNode {
   const { quietStart, quietEnd } = form;
   const set = quietStart !== null && quietEnd !== null;
   const offered = set ? { quietStart, quietEnd } : OVERNIGHT_QUIET;
-  const fault = quietFault(form);
   return (
     <Section caption={CAPTION}>
       <Choices
@@ -55,17 +55,9 @@ export function QuietHoursFields({ form, onChange }: Props): ReactNode {
               onChange={(time) => onChange({ quietEnd: time })}
             />
           </Spread>
-          {fault && (
-            <Hint warns role="alert">
-              {fault}
-            </Hint>
-          )}
-          {quietOutlastsWindow(form) && (
-            <Hint warns role="alert">
-              Quiet hours are longer than the {form.windowHours} h look-ahead, so weather could come
-              and go without an alert.
-            </Hint>
-          )}
+          <Hint warns role="alert">
+            {quietFault(form) ?? quietWarning(form)}
+          </Hint>
           <Hint>In your phone’s time zone. Official alerts are never held back.</Hint>
         </>
       )}

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View, type KeyboardTypeOptions } from 'react-nati
 import { LineField } from '@/components/ui/LineField';
 import { Words } from '@/components/ui/Words';
 import { usePreference } from '@/contexts/preferences';
-import type { Field } from '@/core/forecast/fields';
+import { thresholdNote } from '@/core/alerts/editorWords';
 import { ALERT_KINDS, alertUnit, type AlertType } from '@/core/alerts/types';
 
 import { Hint } from './Hint';
@@ -16,11 +16,6 @@ const SIGNED_KEYBOARD = Platform.select<KeyboardTypeOptions>({
   default: 'default',
 });
 
-const NOTES: Partial<Record<Field, string>> = {
-  uv: 'UV is estimated from the sun’s height and the forecast cloud.',
-  windMph: 'Sustained wind, not gusts.',
-};
-
 interface Props {
   type: AlertType;
   text: string;
@@ -30,7 +25,7 @@ interface Props {
 
 export function ThresholdField({ type, text, fault, onChange }: Props): ReactNode {
   const [units] = usePreference('units');
-  const { field, bounds } = ALERT_KINDS[type];
+  const { bounds } = ALERT_KINDS[type];
   const unit = alertUnit(type, units).label;
   return (
     <View style={styles.field}>
@@ -50,7 +45,7 @@ export function ThresholdField({ type, text, fault, onChange }: Props): ReactNod
           </Words>
         }
       />
-      {!fault && field in NOTES && <Hint>{NOTES[field]}</Hint>}
+      {!fault && <Hint>{thresholdNote(type)}</Hint>}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 
+import { usePlaces } from '@/contexts/places';
 import { usePreference } from '@/contexts/preferences';
 import {
   formOf,
@@ -12,9 +13,11 @@ import {
 } from '@/core/alerts/form';
 import type { TypedThreshold } from '@/core/alerts/threshold';
 import type { AlertType } from '@/core/alerts/types';
+import type { Place } from '@/core/places';
 
 export interface Editing {
   form: AlertForm;
+  place: Place | undefined;
   typed: TypedThreshold;
   /** What Save would store. Null while a field is at fault. */
   terms: AlertTerms | null;
@@ -31,6 +34,7 @@ export function useAlertForm(opening: AlertTerms): Editing {
   const { text: _text, ...chosen } = form;
   return {
     form,
+    place: usePlaces().find(({ id }) => id === form.locationId),
     typed,
     terms: threshold === undefined || quietFault(form) ? null : { ...chosen, threshold },
     changed: !isEqual(form, formOf(opening, units)),

@@ -49,12 +49,9 @@ export function KeepChooser({ title, holdings }: { title: string; holdings: Hold
   const header = (
     <View style={styles.header}>
       <View style={styles.reason}>
-        <Words size="row">
-          {planName(tier)} covers {allowanceWords(tier)}.
-        </Words>
+        <Words size="row">Choose what stays active.</Words>
         <Words tone="muted">
-          Choose what stays active. The rest send no notifications until you renew. Nothing is
-          deleted.
+          {planName(tier)} covers {allowanceWords(tier)}. The rest stay saved, but send nothing.
         </Words>
       </View>
       <Section caption="Locations" aside={`${chosen.places.size} of ${places.length} kept`}>

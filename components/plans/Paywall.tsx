@@ -10,15 +10,14 @@ import { useTheme } from '@/components/ui/theme';
 import { WordButton } from '@/components/ui/WordButton';
 import { Words } from '@/components/ui/Words';
 import { useCatalog, useCheckout, useSubscription } from '@/contexts/billing';
-import type { Plan } from '@/core/plans';
-import { PERIOD_NOUNS, priceWords, type Offer } from '@/core/planWords';
-import { capitalized } from '@/core/text';
+import { buyLabel, UNAVAILABLE } from '@/core/checkoutWords';
+import { PERIOD_NOUNS, type Offer } from '@/core/planWords';
 
-import { CheckoutOutcome, UNAVAILABLE } from './CheckoutOutcome';
+import { CheckoutOutcome } from './CheckoutOutcome';
 import { PlanChoices } from './PlanChoices';
 
 const CLOSE: IconAction = { icon: 'close', label: 'Close', onPress: goBack };
-/** On a shorter screen the small print scrolls, to leave room for the plans. */
+/** On a shorter screen the plans come first, and the small print scrolls below them. */
 const ROOMY_HEIGHT = 700;
 
 const TROUBLES = {
@@ -34,17 +33,11 @@ const TROUBLES = {
   },
 } as const;
 
-function buyLabel(chosen: Plan | undefined, current: Plan | undefined): string {
-  if (!chosen) return 'Loading prices…';
-  if (chosen === current) return 'This is your plan';
-  return `Get ${capitalized(chosen.tier)}, ${priceWords(chosen)}`;
-}
-
 export function Paywall({ offer }: { offer: Offer }): ReactNode {
   const { plans, status, retry } = useCatalog();
   const current = useSubscription().plan;
   const checkout = useCheckout();
-  const { largeText } = useTheme();
+  const { colors, largeText } = useTheme();
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT && !largeText;
   const [pickedId, setPickedId] = useState<string | null>(null);
 
@@ -62,6 +55,7 @@ export function Paywall({ offer }: { offer: Offer }): ReactNode {
   const trouble = status === 'unavailable' || status === 'failed' ? TROUBLES[status] : null;
   const waiting = checkout.outcome === 'waiting';
 
+  const detail = <Words tone="muted">{offer.detail}</Words>;
   const smallPrint = (
     <View>
       <Words size="caption" tone="muted">
@@ -76,24 +70,24 @@ export function Paywall({ offer }: { offer: Offer }): ReactNode {
     </View>
   );
   const footer = (
-    <>
+    <View style={!roomy && !trouble && [styles.ruled, { borderColor: colors.hairline }]}>
       <CheckoutOutcome checkout={checkout} />
       {!trouble && (
         <WordButton
           label={buyLabel(chosen, current)}
           size="row"
-          disabled={!chosen || chosen === current || waiting}
+          disabled={!chosen || chosen === current || waiting || checkout.outcome === 'unconfirmed'}
           onPress={() => chosen && checkout.purchase(chosen)}
         />
       )}
       {roomy && smallPrint}
-    </>
+    </View>
   );
   return (
     <Page title="Plans" left={CLOSE} footer={footer}>
       <View style={styles.reason}>
         <Words size="row">{offer.headline}</Words>
-        <Words tone="muted">{offer.detail}</Words>
+        {roomy && detail}
       </View>
       {trouble ? (
         <Notice {...trouble} action={{ label: 'Try again', onPress: retry }} />
@@ -105,9 +99,13 @@ export function Paywall({ offer }: { offer: Offer }): ReactNode {
           onChoose={({ id }) => setPickedId(id)}
         />
       )}
+      {!roomy && detail}
       {!roomy && smallPrint}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ reason: { gap: 6 } });
+const styles = StyleSheet.create({
+  reason: { gap: 6 },
+  ruled: { borderTopWidth: 1, paddingTop: 8 },
+});

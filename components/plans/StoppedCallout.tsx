@@ -1,20 +1,22 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Callout } from '@/components/alerts/Callout';
 import { useHoldings } from '@/contexts/holdings';
-import { stoppedWords } from '@/core/downgrade';
+import { remedyWords, stoppedWords } from '@/core/downgrade';
+
+import { openRemedy } from './openRemedy';
 
 /** Stands for as long as the plan is too small for what the user has. */
 export function StoppedCallout(): ReactNode {
-  const stopped = stoppedWords(useHoldings());
+  const holdings = useHoldings();
+  const stopped = stoppedWords(holdings);
+  if (!stopped) return null;
   return (
-    stopped && (
-      <Callout
-        title={stopped}
-        detail="Renew, or choose what stays active."
-        onPress={() => router.push('/downgrade')}
-      />
-    )
+    <Callout
+      icon="pause-circle-outline"
+      title={stopped}
+      detail={remedyWords(holdings)}
+      onPress={() => openRemedy(holdings)}
+    />
   );
 }

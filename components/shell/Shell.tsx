@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { LapseNotice } from '@/components/plans/LapseNotice';
+import { PlanChangeNotice } from '@/components/plans/PlanChangeNotice';
 import { ThemeProvider } from '@/components/ui/theme';
 import { Toasts } from '@/components/ui/Toasts';
 import { usePreference } from '@/contexts/preferences';
@@ -18,7 +18,7 @@ export function Shell(): ReactNode {
     <ThemeProvider choice={theme} accent={accent}>
       <Toasts>
         <Routes />
-        <LapseNotice />
+        <PlanChangeNotice />
         <Arrivals />
       </Toasts>
     </ThemeProvider>

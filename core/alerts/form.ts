@@ -1,7 +1,7 @@
 import { numeral } from '@/core/numbers';
 import type { Units } from '@/core/units';
 
-import { NO_QUIET_HOURS, quietMinutes, type QuietHours } from './quietHours';
+import { NO_QUIET_HOURS, type QuietHours } from './quietHours';
 import { SAME_QUIET_TIMES } from './schema';
 import {
   readThreshold,
@@ -59,9 +59,4 @@ export function thresholdOf(
 
 export function quietFault({ quietStart, quietEnd }: QuietHours): string | null {
   return quietStart !== null && quietStart === quietEnd ? SAME_QUIET_TIMES : null;
-}
-
-/** Weather can then enter the window and pass, all within quiet hours. */
-export function quietOutlastsWindow(form: AlertForm): boolean {
-  return quietMinutes(form) > form.windowHours * 60;
 }
