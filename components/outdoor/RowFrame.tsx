@@ -5,6 +5,7 @@ import { useTheme } from '@/components/ui/theme';
 import { TYPE } from '@/components/ui/tokens';
 
 const TIME_WIDTH = 76;
+const LEAD_WIDTH = 130;
 
 /** How far a row's second line is set in: under the rating where there is room, else not at all. */
 export function useRowIndent(): number {
@@ -22,7 +23,10 @@ interface Props {
 
 /** The two-line shape that hours and sun events share in the timeline. */
 export function RowFrame({ time, lead, children }: Props): ReactNode {
-  const timeWidth = TIME_WIDTH * Math.min(useTheme().textScale, TYPE.row.mostScale);
+  const { contentWidth, textScale } = useTheme();
+  const scale = Math.min(textScale, TYPE.row.mostScale);
+  // Where the widest lead would wrap, all do, so that the rows keep one shape.
+  const timeWidth = (TIME_WIDTH + LEAD_WIDTH) * scale > contentWidth ? '100%' : TIME_WIDTH * scale;
   const paddingLeft = useRowIndent();
   return (
     <View style={styles.row}>

@@ -27,6 +27,7 @@ export function Arrivals(): null {
       title: first.title,
       body: more ? `${first.body} ${more} more in History.` : first.body,
       onOpen: more ? openHistory : () => openEvent(first),
+      urgent: first.kind === 'official',
     });
   });
 

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,8 @@ export interface Toast {
   body?: string;
   /** A toast with something to open stays until it is opened or dismissed. */
   onOpen?(): void;
+  /** Only another urgent one takes its place. */
+  urgent?: boolean;
 }
 
 const ToastContext = createContext<(toast: Toast) => void>(() => {});
@@ -25,26 +27,16 @@ export function useToast(): (toast: Toast) => void {
   return use(ToastContext);
 }
 
-/** Shows the latest message at the top. One that stays makes room, so that it hides no control. */
-export function Toasts({ children }: { children: ReactNode }): ReactNode {
+function ToastBand({ toast, onDone }: { toast: Toast; onDone(): void }): ReactNode {
   const { colors, gutter } = useTheme();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.title);
-    if (toast.onOpen) return;
-    const timer = setTimeout(() => setToast(null), PASSING_TIME);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(toast.title), [toast]);
 
   function open(): void {
-    setToast(null);
-    toast?.onOpen?.();
+    onDone();
+    toast.onOpen?.();
   }
 
-  const stays = toast?.onOpen !== undefined;
   const frame = {
     backgroundColor: colors.paper,
     borderColor: colors.accent,
@@ -53,17 +45,41 @@ export function Toasts({ children }: { children: ReactNode }): ReactNode {
     paddingRight: gutter - 16,
   };
   return (
-    <ToastContext value={setToast}>
-      {toast && (
-        <View role="alert" style={[styles.toast, frame, !stays && styles.passing]}>
-          <Touch onPress={open} style={styles.words}>
-            <Words tone="accent">{toast.title}</Words>
-            {toast.body ? <Words size="caption">{toast.body}</Words> : null}
-          </Touch>
-          <IconButton icon="close" label="Dismiss" onPress={() => setToast(null)} />
-        </View>
-      )}
-      <SafeAreaInsetsContext value={stays ? { ...insets, top: 0 } : insets}>
+    <View role="alert" style={[styles.toast, frame, !toast.onOpen && styles.passing]}>
+      <Touch onPress={open} style={styles.words}>
+        <Words tone="accent">{toast.title}</Words>
+        {toast.body ? <Words size="caption">{toast.body}</Words> : null}
+      </Touch>
+      <IconButton icon="close" label="Dismiss" onPress={onDone} />
+    </View>
+  );
+}
+
+/** Shows messages at the top. One that stays makes room, so that it hides no control. */
+export function Toasts({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [passing, setPassing] = useState<Toast | null>(null);
+  const [[staying, ...behind], setStaying] = useState<Toast[]>([]);
+
+  const show = useCallback((toast: Toast): void => {
+    if (!toast.onOpen) return setPassing(toast);
+    setStaying((shown) => {
+      const others = shown.filter(({ urgent }) => urgent !== toast.urgent);
+      return toast.urgent ? [toast, ...others] : [...others, toast];
+    });
+  }, []);
+
+  useEffect(() => {
+    if (!passing) return;
+    const timer = setTimeout(() => setPassing(null), PASSING_TIME);
+    return () => clearTimeout(timer);
+  }, [passing]);
+
+  return (
+    <ToastContext value={show}>
+      {staying && <ToastBand toast={staying} onDone={() => setStaying(behind)} />}
+      {passing && <ToastBand toast={passing} onDone={() => setPassing(null)} />}
+      <SafeAreaInsetsContext value={staying ? { ...insets, top: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
     </ToastContext>
