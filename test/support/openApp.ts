@@ -7,6 +7,11 @@ import { storedState, type Given } from './storedState';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// Real requests finish outside any act(), and the Reanimated mock makes no worklets.
+const CAUSED_BY_JEST = /not wrapped in act|callbacks in the gesture are worklets/;
+const complain = console.error;
+console.error = (...parts) => void (CAUSED_BY_JEST.test(String(parts[0])) || complain(...parts));
+
 /** `withPhoneStack`, with a way to open the whole app. Without `given`, storage is left as it is. */
 export function withApp() {
   const world = withPhoneStack();
