@@ -8,20 +8,15 @@ import { StepPage } from './StepPage';
 
 const STORY = {
   title: 'Hear it first',
-  lead: 'Get tornado, storm, flood, freeze and heat warnings without checking the forecast.',
+  lead: 'Let tornado, storm, flood, freeze and heat warnings come to you.',
 };
-
-/** Leaves nothing behind Home, so that Back never returns to these steps. */
-function finish(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.replace('/');
-}
 
 export function NotificationStep(): ReactNode {
   const { permission, ask, openSettings } = useNotificationAccess();
   const [passed, setPassed] = useState(false);
   const done = passed || permission === 'granted';
-  useFocusEffect(useCallback(() => (done ? finish() : undefined), [done]));
+  // Home takes this screen's place, so that Back never returns to these steps.
+  useFocusEffect(useCallback(() => (done ? router.dismissTo('/') : undefined), [done]));
 
   const pass = (): void => setPassed(true);
   function allow(): void {
@@ -35,7 +30,7 @@ export function NotificationStep(): ReactNode {
     return (
       <StepPage
         {...STORY}
-        reason="Notifications are turned off for Fairbell. Until you allow them in your settings, alerts show only in the app."
+        reason="Notifications are turned off for Fairbell. Until you allow them, alerts show only in the app."
       >
         <WordButton label="Continue" onPress={pass} />
         {openSettings && <WordButton label="Open settings" tone="muted" onPress={openSettings} />}
@@ -45,7 +40,7 @@ export function NotificationStep(): ReactNode {
   return (
     <StepPage
       {...STORY}
-      reason="Fairbell notifies you of official alerts for your places, and of thresholds that you set. Nothing else."
+      reason="Fairbell notifies you of official alerts for your places, and of alerts you set. Nothing else."
     >
       <WordButton label="Allow notifications" onPress={allow} />
       <WordButton label="Not now" tone="muted" onPress={pass} />

@@ -20,9 +20,11 @@ interface Props {
 }
 
 export function StepPage({ title, lead, reason, children }: Props): ReactNode {
-  const { scheme } = useTheme();
+  const { scheme, largeText } = useTheme();
+  // Large text scrolls, and the answers follow it, so that the reason is read before them.
+  const answers = <View style={styles.answers}>{children}</View>;
   return (
-    <Page footer={<View style={styles.answers}>{children}</View>}>
+    <Page footer={!largeText && answers}>
       <View style={styles.story}>
         <Image source={MARKS[scheme]} style={styles.mark} aria-hidden />
         <Words size="display" role="heading" aria-live="polite">
@@ -31,6 +33,7 @@ export function StepPage({ title, lead, reason, children }: Props): ReactNode {
         <Words size="row">{lead}</Words>
         <Words tone="muted">{reason}</Words>
       </View>
+      {largeText && answers}
     </Page>
   );
 }
