@@ -8,13 +8,13 @@ import { goBack } from '@/components/ui/goBack';
 import type { Candidate } from '@/contexts/placeCheck';
 import { usePlaceActions, usePlaces } from '@/contexts/places';
 import { useTier } from '@/contexts/tier';
-import { placeRoom } from '@/core/placeRoom';
+import { hasRoomForPlace } from '@/core/placeRoom';
 import { placeTroubleSchema } from '@/core/placeTrouble';
 
 export default function AddLocation(): ReactNode {
   const params = useLocalSearchParams<{ replace?: string; trouble?: string }>();
   const places = usePlaces();
-  const room = placeRoom(useTier(), places.length);
+  const hasRoom = hasRoomForPlace(useTier(), places.length);
   const { save } = usePlaceActions();
   const [isFirst] = useState(places.length === 0);
   const [text, setText] = useState('');
@@ -30,7 +30,7 @@ export default function AddLocation(): ReactNode {
     else if (saved) goBack();
   }, [saved, isFirst]);
 
-  if (room !== 'open' && !replaced && !saved) return <PlaceLimit room={room} />;
+  if (!hasRoom && !replaced && !saved) return <PlaceLimit />;
   return candidate ? (
     <NameStep
       title={title}

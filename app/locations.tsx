@@ -10,16 +10,14 @@ import { Words } from '@/components/ui/Words';
 import { usePlaces } from '@/contexts/places';
 import { useSyncStatus } from '@/contexts/sync';
 import { useTier } from '@/contexts/tier';
-import { placeRoom } from '@/core/placeRoom';
-import { TIER_LIMITS } from '@/core/tiers';
+import { hasRoomForPlace, placeRoomWords } from '@/core/placeRoom';
 
 export default function Locations(): ReactNode {
   const held = usePlaces().length;
   const tier = useTier();
   const { pending } = useSyncStatus();
-  const allowed = TIER_LIMITS[tier].places;
   const add = (): void =>
-    router.push(placeRoom(tier, held) === 'needsPlan' ? '/paywall?limit=places' : '/add-location');
+    router.push(hasRoomForPlace(tier, held) ? '/add-location' : '/paywall?limit=places');
 
   const footer = (
     <Spread>
@@ -28,7 +26,7 @@ export default function Locations(): ReactNode {
         <Chip label="Pending sync" />
       ) : (
         <Words size="caption" tone="muted">
-          {held > allowed ? `${allowed} of ${held} active` : `${held} of ${allowed} used`}
+          {placeRoomWords(tier, held)}
         </Words>
       )}
     </Spread>

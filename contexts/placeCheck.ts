@@ -5,6 +5,7 @@ import { failureKind } from '@/core/failure';
 import { nameForPosition, type Point, type Position } from '@/core/places';
 import { suggestedName, type FoundPlace } from '@/core/placeSearch';
 import type { PlaceTrouble } from '@/core/placeTrouble';
+import { joined } from '@/core/text';
 import { SECOND } from '@/core/time/durations';
 import { findPosition } from '@/device/position';
 import type { WeatherService } from '@/services/weather';
@@ -58,7 +59,7 @@ async function checkFound(
   if (!answered && (point === 'outsideCoverage' || !inUs)) return point;
   return {
     draft: { lat, lon, name: suggestedName(found), isCurrent: false },
-    whereabouts: `${name} • ${region}`,
+    whereabouts: joined([name, region], inUs ? ', ' : ' • '),
     lacksForecast: answered && point.cell === null,
   };
 }

@@ -1,13 +1,12 @@
-import { placeRoom } from './placeRoom';
+import { hasRoomForPlace, placeRoomWords } from './placeRoom';
 
 test.each([
-  ['free', 0, 'open'],
-  ['free', 1, 'needsPlan'],
-  ['basic', 1, 'open'],
-  ['basic', 4, 'needsPlan'],
-  ['advanced', 4, 'open'],
-  ['advanced', 5, 'full'],
-  ['free', 5, 'full'],
-] as const)('%s with %i places is %s', (tier, held, room) => {
-  expect(placeRoom(tier, held)).toBe(room);
+  ['free', 0, '0 of 1 used', true],
+  ['free', 1, '1 of 1 used', false],
+  ['basic', 1, '1 of 2 used', true],
+  ['basic', 4, '2 of 4 active', false],
+  ['advanced', 4, '4 of 5 used', true],
+  ['advanced', 5, '5 of 5 used', false],
+] as const)('%s with %i places has %s', (tier, held, words, hasRoom) => {
+  expect([placeRoomWords(tier, held), hasRoomForPlace(tier, held)]).toEqual([words, hasRoom]);
 });

@@ -1,9 +1,11 @@
-import { TIER_LIMITS, tierAllowing, type Tier } from './tiers';
+import { TIER_LIMITS, type Tier } from './tiers';
 
-/** Whether one more place fits the tier, needs a higher one, or fits none. */
-export type PlaceRoom = 'open' | 'needsPlan' | 'full';
+export function hasRoomForPlace(tier: Tier, held: number): boolean {
+  return held < TIER_LIMITS[tier].places;
+}
 
-export function placeRoom(tier: Tier, held: number): PlaceRoom {
-  if (held < TIER_LIMITS[tier].places) return 'open';
-  return tierAllowing('places', held + 1) ? 'needsPlan' : 'full';
+/** "1 of 2 used", or after a downgrade "2 of 4 active". */
+export function placeRoomWords(tier: Tier, held: number): string {
+  const allowed = TIER_LIMITS[tier].places;
+  return held > allowed ? `${allowed} of ${held} active` : `${held} of ${allowed} used`;
 }

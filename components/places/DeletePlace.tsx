@@ -16,7 +16,7 @@ export function DeletePlace({ place, onClose }: { place: Place; onClose(): void 
   const alerts = useCustomAlerts().filter(({ locationId }) => locationId === place.id);
   return (
     <Confirm
-      title="Delete location"
+      title="Delete"
       question={`Delete “${place.name}”?`}
       confirmLabel="Delete"
       onCancel={onClose}

@@ -26,7 +26,9 @@ function Examples(): ReactNode {
     <Section caption="Search by">
       {Object.entries(EXAMPLES).map(([kind, example]) => (
         <Spread key={kind}>
-          <Words tone="muted">{kind}</Words>
+          <Words size="caption" tone="muted">
+            {kind}
+          </Words>
           <Words size="caption" tone="muted">
             {example}
           </Words>
@@ -44,10 +46,10 @@ interface Props {
 
 /** What a search found, or why it found nothing. */
 export function FoundPlaces({ search, checking, onChoose }: Props): ReactNode {
-  const { findings, failure, searching, retry } = search;
+  const { findings, failure, retry } = search;
   const tryAgain = { label: 'Try again', onPress: retry };
   if (failure === 'offline') {
-    const detail = 'Search will go on when you’re connected again.';
+    const detail = 'Search resumes once you reconnect.';
     return (
       <Notice icon="wifi-off" title={FAILURE_WORDS.offline} detail={detail} action={tryAgain} />
     );
@@ -58,17 +60,17 @@ export function FoundPlaces({ search, checking, onChoose }: Props): ReactNode {
       <Notice icon="cloud-off" title="Search isn’t answering." detail={detail} action={tryAgain} />
     );
   }
-  if (!findings || (searching && findings.places.length === 0)) return <Examples />;
+  if (!findings) return <Examples />;
 
   const { places, addressSearchDown } = findings;
   if (places.length === 0 && !addressSearchDown) {
     return (
       <>
-        <Examples />
         <Remark
           title="No places found"
           detail="Check the spelling, or try a town nearby. An address needs its town and state."
         />
+        <Examples />
       </>
     );
   }

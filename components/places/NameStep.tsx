@@ -1,5 +1,6 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Page } from '@/components/ui/Page';
 import { BACK } from '@/components/ui/Screen';
@@ -12,6 +13,7 @@ import { positionKey, type Place } from '@/core/places';
 import { TROUBLE_WORDS } from '@/core/placeTrouble';
 import { counted } from '@/core/text';
 
+import { CandidateSummary } from './CandidateSummary';
 import { Remark } from './Remark';
 import { useNameForm } from './useNameForm';
 
@@ -26,10 +28,13 @@ interface Props {
 
 /** Names the place that was found, and says what saving it will do. */
 export function NameStep({ title, candidate, replaced, saved, onBack, onSave }: Props): ReactNode {
-  const { draft, whereabouts, lacksForecast } = candidate;
+  const { draft, lacksForecast } = candidate;
   const form = useNameForm(draft.name, (name) => saved || onSave(name), onBack);
-  // The system's Back returns to the search too.
+  // A phone's own Back returns to the search too.
   usePreventRemove(!saved, form.leave);
+  // A browser lost its focus with the search. On a phone, the keyboard would hide what is said here.
+  const { focus } = form;
+  useEffect(() => (Platform.OS === 'web' ? focus() : undefined), [focus]);
 
   const others = usePlaces().filter((place) => !saved && place !== replaced);
   const twin = others.find((place) => positionKey(place) === positionKey(draft));
@@ -42,15 +47,15 @@ export function NameStep({ title, candidate, replaced, saved, onBack, onSave }: 
       {twin && (
         <Remark title="You already have this place." detail={`It’s saved as “${twin.name}”.`} />
       )}
-      <Section caption="Place">
-        <Words size="row">{whereabouts}</Words>
-        {draft.isCurrent && (
+      <CandidateSummary candidate={candidate} />
+      {draft.isCurrent && (
+        <Section caption="Follows your position">
           <Words tone="muted">
-            It follows your position each time you open Fairbell, never in the background.
+            It moves with you when you open Fairbell, never in the background.
             {follower && ` “${follower.name}” will stay where it is now.`}
           </Words>
-        )}
-      </Section>
+        </Section>
+      )}
       {replaced && (
         <Section caption="Replaces">
           <Words size="row">{replaced.name}</Words>

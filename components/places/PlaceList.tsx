@@ -16,8 +16,9 @@ export function PlaceList(): ReactNode {
   const places = usePlaces();
   const active = useActiveIds().places.size;
   const { move } = usePlaceActions();
+  const [toggledId, setToggledId] = useState<string | null>();
   // With one place there is nothing to switch to, so its options are what the user came for.
-  const [openId, setOpenId] = useState(places.length === 1 ? places[0]?.id : undefined);
+  const openId = toggledId === undefined && places.length === 1 ? places[0]?.id : toggledId;
 
   if (places.length === 0) {
     return (
@@ -30,7 +31,7 @@ export function PlaceList(): ReactNode {
   }
   const rows = places.map((place) => {
     const open = place.id === openId;
-    const toggle = (): void => setOpenId(open ? undefined : place.id);
+    const toggle = (): void => setToggledId(open ? null : place.id);
     return { id: place.id, content: <PlaceRow place={place} open={open} onToggle={toggle} /> };
   });
   return (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { IconAction } from '@/components/ui/IconButton';
 import { useTheme } from '@/components/ui/theme';
@@ -23,7 +23,10 @@ export function PlaceOptions({ place, onRename, onDelete }: Props): ReactNode {
 
   const moveTo = (to: number): Pick<IconAction, 'disabled' | 'onPress'> => ({
     disabled: !places[to],
-    onPress: () => move(place.id, to),
+    onPress() {
+      move(place.id, to);
+      AccessibilityInfo.announceForAccessibility(`Moved to ${to + 1} of ${places.length}`);
+    },
   });
   const moves: IconAction[] = [
     { icon: 'arrow-upward', label: 'Move up', ...moveTo(index - 1) },

@@ -20,7 +20,7 @@ export function RenamePlace({ place, onClose }: { place: Place; onClose(): void 
 
   const form = useNameForm(place.name, rename, onClose);
   return (
-    <Overlay title="Rename" onClose={form.leave} footer={form.saveButton}>
+    <Overlay title="Rename" onShow={form.focus} onClose={form.leave} footer={form.saveButton}>
       {form.field}
       <Words tone="muted">Notifications call the place by this name.</Words>
     </Overlay>

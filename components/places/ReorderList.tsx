@@ -14,7 +14,7 @@ interface Props {
 
 /** Rows with a handle to drag each by. Screen readers and keyboards need buttons in the rows. */
 export function ReorderList({ rows, onMove }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const [measured, setMeasured] = useState<Record<string, number>>({});
   const [drag, setDrag] = useState<{ from: number; distance: number } | null>(null);
   const heights = rows.map(({ id }) => measured[id] ?? SPACE.touch);
@@ -48,15 +48,18 @@ export function ReorderList({ rows, onMove }: Props): ReactNode {
               held && { zIndex: 1, backgroundColor: colors.paper, borderColor: colors.hairline },
             ]}
           >
-            {rows.length > 1 ? (
+            {rows.length > 1 && (
               <GestureDetector gesture={dragging(id, index)}>
-                <View testID="drag-handle" collapsable={false} style={styles.handle}>
+                <View
+                  testID="drag-handle"
+                  collapsable={false}
+                  style={[styles.handle, largeText && styles.tucked]}
+                >
                   <Icon name="drag-indicator" size={22} tone={held ? 'ink' : 'dim'} />
                 </View>
               </GestureDetector>
-            ) : (
-              <View style={styles.noHandle} />
             )}
+            {(rows.length === 1 || largeText) && <View style={styles.noHandle} />}
             <View style={styles.content}>{content}</View>
           </View>
         );
@@ -84,6 +87,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     cursor: 'pointer',
   },
+  // Large text needs the row's width, and makes it tall enough to have a free corner.
+  tucked: { position: 'absolute', top: SPACE.touch, right: 0, zIndex: 1 },
   noHandle: { width: OVERHANG },
   content: { flex: 1 },
 });

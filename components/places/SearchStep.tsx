@@ -1,7 +1,9 @@
+import { openSettings } from 'expo-linking';
 import { useRef, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
   ActivityIndicator,
+  Platform,
   StyleSheet,
   View,
   type ScrollView,
@@ -22,6 +24,9 @@ import { TROUBLE_WORDS, type PlaceTrouble } from '@/core/placeTrouble';
 import { FoundPlaces } from './FoundPlaces';
 import { Remark } from './Remark';
 
+/** What the position button needs to stay on one line. */
+const FULL_LABEL_WIDTH = 290;
+
 interface Props {
   title: string;
   text: string;
@@ -33,7 +38,7 @@ interface Props {
 
 /** Finds a place, by search or by the phone's position. */
 export function SearchStep({ title, text, trouble, onText, onTrouble, onFit }: Props): ReactNode {
-  const { colors, gutter, largeText } = useTheme();
+  const { colors, contentWidth, gutter, largeText } = useTheme();
   const field = useRef<TextInput>(null);
   const list = useRef<ScrollView>(null);
   const search = usePlaceSearch(text);
@@ -60,11 +65,18 @@ export function SearchStep({ title, text, trouble, onText, onTrouble, onFit }: P
     check(source);
   }
 
+  function chooseOnlyResult(): void {
+    const [first, ...others] = search.findings?.places ?? [];
+    if (first && others.length === 0 && !search.searching) choose(first);
+  }
+
+  const isTight = largeText || contentWidth < FULL_LABEL_WIDTH;
+  const positionLabel = isTight ? 'My position' : 'Use my current position';
   const positionButton = (
     <WordButton
       icon="my-location"
       size={largeText ? 'body' : 'row'}
-      label={checking === 'position' ? 'Finding you…' : 'Use my current position'}
+      label={checking === 'position' ? 'Finding you…' : positionLabel}
       aria-busy={checking === 'position'}
       onPress={() => choose('position')}
     />
@@ -83,17 +95,21 @@ export function SearchStep({ title, text, trouble, onText, onTrouble, onFit }: P
           bare
           autoFocus
           label="Search for a place"
-          placeholder="Town or ZIP code"
+          placeholder={largeText ? 'Town or ZIP' : 'Town or ZIP code'}
           autoComplete="off"
           enterKeyHint="search"
           maxLength={QUERY_LIMIT}
           value={text}
           onChangeText={type}
+          onSubmitEditing={chooseOnlyResult}
           trailing={trailing}
         />
       </View>
       <RailScroll ref={list} contentContainerStyle={styles.list}>
         {trouble && <Remark {...TROUBLE_WORDS[trouble]} />}
+        {trouble === 'noPosition' && Platform.OS !== 'web' && (
+          <WordButton size="body" label="Open settings" onPress={() => void openSettings()} />
+        )}
         <FoundPlaces search={search} checking={checking} onChoose={choose} />
       </RailScroll>
     </Screen>

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Confirm } from '@/components/ui/Confirm';
 import { LineField } from '@/components/ui/LineField';
@@ -8,6 +9,7 @@ import { placeNameSchema } from '@/core/places';
 interface NameForm {
   field: ReactNode;
   saveButton: ReactNode;
+  focus(): void;
   /** Asks first, if that would lose a typed name. */
   leave(): void;
 }
@@ -18,6 +20,8 @@ export function useNameForm(
   onSave: (name: string) => void,
   onLeave: () => void,
 ): NameForm {
+  const input = useRef<TextInput>(null);
+  const focus = useCallback(() => input.current?.focus(), []);
   const [text, setText] = useState(initial);
   const [asking, setAsking] = useState(false);
   const { data: name, error } = placeNameSchema.safeParse(text);
@@ -31,6 +35,7 @@ export function useNameForm(
       <>
         <LineField
           label="Name"
+          ref={input}
           selectTextOnFocus
           autoCapitalize="words"
           autoComplete="off"
@@ -42,7 +47,7 @@ export function useNameForm(
         />
         {asking && (
           <Confirm
-            title="Discard name"
+            title="Discard"
             question="Leave without saving the name you typed?"
             confirmLabel="Discard"
             cancelLabel="Keep editing"
@@ -53,6 +58,7 @@ export function useNameForm(
       </>
     ),
     saveButton: <WordButton label="Save" disabled={!name} onPress={save} />,
+    focus,
     leave: () => ([initial, ''].includes(text.trim()) ? onLeave() : setAsking(true)),
   };
 }
