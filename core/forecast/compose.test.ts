@@ -65,4 +65,7 @@ test('a day pairs its daytime with the night after it', () => {
     [null, 40],
     [70, null],
   ]);
+  expect(
+    halves.map(({ start }) => compose({ daily: { ...dated, halves } }, start).overnight),
+  ).toEqual([halves[0], null, null, null]);
 });

@@ -1,6 +1,6 @@
 import { DAY, HOUR, startOfHour } from '@/core/time/durations';
 
-import { pairDays } from './days';
+import { overnightHalf, pairDays } from './days';
 import { blankHour, type Forecast, type ForecastCache, type HourPoint } from './schema';
 
 /** A cached grid this far behind the hourly forecast no longer has the better numbers. */
@@ -39,6 +39,7 @@ export function composeForecast(cache: ForecastCache, now: number): Forecast | n
     hours,
     pastHours: [...byTime.values()].filter((hour) => hour.time < first),
     days: pairDays(daily?.halves ?? [], hours, point.timeZone, now),
+    overnight: overnightHalf(daily?.halves ?? [], point.timeZone, now),
   };
 }
 

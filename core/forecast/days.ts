@@ -13,6 +13,14 @@ function dateOf(half: HalfDay, zone: string): LocalDate {
   return !half.isDaytime && hourOfDay(half.start, zone) < 12 ? addDays(date, -1) : date;
 }
 
+export function overnightHalf(
+  halves: readonly HalfDay[],
+  zone: string,
+  now: number,
+): HalfDay | null {
+  return halves.find((half) => half.end > now && dateOf(half, zone) < localDate(now, zone)) ?? null;
+}
+
 function extreme(
   hours: readonly HourPoint[],
   field: 'tempF' | 'precipPct',

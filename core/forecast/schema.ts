@@ -107,4 +107,6 @@ export interface Forecast {
   pastHours: HourPoint[];
   /** From today, at most seven. */
   days: DayPoint[];
+  /** After midnight, the rest of the night that began yesterday. */
+  overnight: HalfDay | null;
 }
