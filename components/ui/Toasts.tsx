@@ -28,7 +28,7 @@ export function useToast(): (toast: Toast) => void {
 }
 
 function ToastBand({ toast, onDone }: { toast: Toast; onDone(): void }): ReactNode {
-  const { colors, gutter } = useTheme();
+  const { colors, gutter, largeText } = useTheme();
   const insets = useSafeAreaInsets();
   useEffect(() => AccessibilityInfo.announceForAccessibility(toast.title), [toast]);
 
@@ -37,6 +37,8 @@ function ToastBand({ toast, onDone }: { toast: Toast; onDone(): void }): ReactNo
     toast.onOpen?.();
   }
 
+  // Large text would fill a small phone, and the rest is one tap away.
+  const lines = largeText && toast.onOpen ? 2 : undefined;
   const frame = {
     backgroundColor: colors.paper,
     borderColor: colors.accent,
@@ -47,8 +49,14 @@ function ToastBand({ toast, onDone }: { toast: Toast; onDone(): void }): ReactNo
   return (
     <View role="alert" style={[styles.toast, frame, !toast.onOpen && styles.passing]}>
       <Touch onPress={open} style={styles.words}>
-        <Words tone="accent">{toast.title}</Words>
-        {toast.body ? <Words size="caption">{toast.body}</Words> : null}
+        <Words tone="accent" numberOfLines={lines}>
+          {toast.title}
+        </Words>
+        {toast.body ? (
+          <Words size="caption" numberOfLines={lines}>
+            {toast.body}
+          </Words>
+        ) : null}
       </Touch>
       <IconButton icon="close" label="Dismiss" onPress={onDone} />
     </View>
