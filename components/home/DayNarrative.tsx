@@ -4,36 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/ui/theme';
 import { Words } from '@/components/ui/Words';
 import type { DayPoint } from '@/core/forecast/schema';
-import { halfDayWords } from '@/core/home/narrative';
-import { weekday } from '@/core/time/words';
-import type { Units } from '@/core/units';
+import { dayPassages } from '@/core/home/narrative';
+import { localDate } from '@/core/time/zone';
 
-interface Props {
-  day: DayPoint;
-  isToday: boolean;
-  units: Units;
-}
+import type { CardProps } from './cardProps';
+
+type Props = Pick<CardProps, 'forecast' | 'reader'> & { day: DayPoint };
 
 /** An opened day: its daytime and its night, in sentences. */
-export function DayNarrative({ day, isToday, units }: Props): ReactNode {
+export function DayNarrative({ day, forecast, reader: { now, clock, units } }: Props): ReactNode {
   const { colors } = useTheme();
-  const halves = [
-    { name: isToday ? 'Today' : weekday(day.date), half: day.daytime },
-    { name: isToday ? 'Tonight' : `${weekday(day.date)} night`, half: day.night },
-  ];
+  const passages = dayPassages(day, localDate(now, clock.zone), forecast.overnight, units);
   return (
     <View style={[styles.narrative, { borderColor: colors.ink }]}>
-      {halves.map(
-        ({ name, half }) =>
-          half && (
-            <View key={name} accessible>
-              <Words size="caption" tone="muted">
-                {name}
-              </Words>
-              <Words size="caption">{halfDayWords(half, units)}</Words>
-            </View>
-          ),
-      )}
+      {passages.map(({ name, words }) => (
+        <View key={name} accessible>
+          <Words size="caption" tone="muted">
+            {name}
+          </Words>
+          <Words size="caption">{words}</Words>
+        </View>
+      ))}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HazardBanners } from '@/components/hazards/HazardBanners';
 import { Notice } from '@/components/ui/Notice';
 import { RailList } from '@/components/ui/RailList';
+import { useTheme } from '@/components/ui/theme';
 import { SPACE } from '@/components/ui/tokens';
 import { Freshness } from '@/components/weather/Freshness';
 import { usePullToRefresh } from '@/components/weather/usePullToRefresh';
@@ -13,9 +14,11 @@ import { useReader } from '@/contexts/clock';
 import { useHighlighter } from '@/contexts/highlights';
 import { usePreference } from '@/contexts/preferences';
 import { homeRows, shownCards, type HomeRow } from '@/core/home/cards';
+import { weekLines } from '@/core/home/days';
 import { markWords } from '@/core/home/hours';
 
 import type { CardProps } from './cardProps';
+import { dayColumns } from './dayColumns';
 import { DayRow } from './DayRow';
 import { DaysCaption } from './DaysCaption';
 import { DetailsCard } from './DetailsCard';
@@ -40,18 +43,24 @@ export function HomeCards({ place, forecast, marked, unmark }: Props): ReactNode
   const { painted, listProps } = useFirstPaint();
   const list = useRef<FlashListRef<HomeRow>>(null);
 
+  const week = useMemo(
+    () => weekLines(forecast.days, highlighter, reader),
+    [forecast.days, highlighter, reader],
+  );
+  const columns = dayColumns(week, useTheme());
   const showsMark = forecast.hours.some(({ time }) => time === marked);
   const rows = useMemo(() => {
     const leftOut = showsMark ? hidden.filter((card) => card !== 'hours') : hidden;
-    return homeRows(shownCards(order, leftOut), forecast.days);
-  }, [order, hidden, showsMark, forecast.days]);
+    return homeRows(shownCards(order, leftOut), week);
+  }, [order, hidden, showsMark, week]);
 
   const markedRow = showsMark ? rows.findIndex(({ kind }) => kind === 'hours') : -1;
-  useEffect(() => {
+  const revealMark = useCallback(() => {
     if (!painted || marked === null) return;
     if (markedRow < 0) list.current?.scrollToTop({ animated: false });
     else void list.current?.scrollToIndex({ index: markedRow, viewPosition: 1, animated: false });
   }, [painted, marked, markedRow]);
+  useEffect(revealMark, [revealMark]);
 
   const card: CardProps = { place, forecast, reader, highlighter, detail };
   const note = marked !== null && (
@@ -59,7 +68,7 @@ export function HomeCards({ place, forecast, marked, unmark }: Props): ReactNode
   );
 
   function renderRow({ item: row, index }: { item: HomeRow; index: number }): ReactElement {
-    if (row.kind === 'day') return <DayRow {...card} day={row.day} />;
+    if (row.kind === 'day') return <DayRow {...card} line={row.line} columns={columns} />;
     if (row.kind === 'freshness') {
       return (
         <View style={styles.freshness}>
@@ -70,7 +79,8 @@ export function HomeCards({ place, forecast, marked, unmark }: Props): ReactNode
     const spacing = index > 0 && rows[index - 1]?.kind !== 'freshness' && styles.apart;
     if (row.kind === 'hours') {
       return (
-        <View style={spacing}>
+        // The strip learns its height only after the page's list has drawn.
+        <View style={spacing} onLayout={revealMark}>
           <HoursCard {...card} marked={marked} />
           {showsMark && note}
         </View>
@@ -91,7 +101,7 @@ export function HomeCards({ place, forecast, marked, unmark }: Props): ReactNode
       ref={list}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => (row.kind === 'day' ? row.day.date : row.kind)}
+      keyExtractor={(row) => (row.kind === 'day' ? row.line.day.date : row.kind)}
       getItemType={(row) => row.kind}
       ListHeaderComponent={
         <>

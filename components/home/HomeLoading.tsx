@@ -50,7 +50,7 @@ export function HomeLoading(): ReactNode {
     <View aria-busy>
       <View style={styles.now}>
         <Words size="hero" tone="muted" aria-hidden>
-          {MISSING}°
+          {MISSING}
         </Words>
         <Words center>Getting the forecast…</Words>
       </View>

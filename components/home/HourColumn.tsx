@@ -6,16 +6,11 @@ import { useTheme } from '@/components/ui/theme';
 import { Words } from '@/components/ui/Words';
 import { ReadingWords } from '@/components/weather/ReadingWords';
 import { SkyIcon } from '@/components/weather/SkyIcon';
-import { spoken } from '@/core/alerts/highlight';
 import { FIELDS, type Field } from '@/core/forecast/fields';
 import type { HourPoint } from '@/core/forecast/schema';
-import { skyWords } from '@/core/forecast/sky';
 import { isSunUp } from '@/core/forecast/sun';
-import { spokenValue } from '@/core/home/values';
-import { joined } from '@/core/text';
+import { summarizeHour } from '@/core/home/hours';
 import { HOUR } from '@/core/time/durations';
-import { shortDay, shortTime, withOtherDay } from '@/core/time/words';
-import { hourOfDay, localDate } from '@/core/time/zone';
 
 import type { CardProps } from './cardProps';
 
@@ -37,34 +32,23 @@ export function HourColumn({
   highlighter,
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const { clock, now } = reader;
-  const isNow = hour.time <= now;
-  const time = isNow ? 'Now' : shortTime(hour.time, clock);
-  const opensDay = !isNow && hourOfDay(hour.time, clock.zone) === 0;
-  const temperature = highlighter.hour(hour, 'tempF');
-  const values = fields.map((field) => ({ field, reading: highlighter.hour(hour, field) }));
-  const sentence = joined(
-    [
-      withOtherDay(time, hour.time, now, clock.zone),
-      isMarked && 'the hour of your alert',
-      spoken(temperature),
-      skyWords(hour),
-      ...values.map(({ field, reading }) => spokenValue(field, hour, reading)),
-    ],
-    ', ',
+  const { name, opensDay, temperature, values, sentence } = summarizeHour(
+    hour,
+    fields,
+    highlighter,
+    reader,
   );
-
+  const moment = hour.time <= reader.now ? reader.now : hour.time + HOUR / 2;
   return (
-    <Sentence says={sentence} style={styles.column}>
+    <Sentence
+      says={isMarked ? `${sentence}. The hour of your alert` : sentence}
+      style={styles.column}
+    >
       {isMarked && <View style={[styles.mark, { borderColor: colors.accent }]} />}
       <Words size="caption" tone={opensDay || isMarked ? 'ink' : 'muted'}>
-        {opensDay ? shortDay(localDate(hour.time, clock.zone), localDate(now, clock.zone)) : time}
+        {name}
       </Words>
-      <SkyIcon
-        sky={hour}
-        sunUp={isSunUp(isNow ? now : hour.time + HOUR / 2, place)}
-        size={COLUMN.icon}
-      />
+      <SkyIcon sky={hour} sunUp={isSunUp(moment, place)} size={COLUMN.icon} />
       <ReadingWords size="row" bell={temperature.bell}>
         {temperature.text}
       </ReadingWords>

@@ -40,6 +40,6 @@ export function HourLegend({ hours, fields, units }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: 'flex-end', paddingBottom: COLUMN.padding, paddingRight: 4 },
+  legend: { justifyContent: 'flex-end', paddingBottom: COLUMN.padding, paddingRight: 8 },
   line: { justifyContent: 'center' },
 });

@@ -105,7 +105,8 @@ export function HoursCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  // The arrow, not its touch target, lines up with the margin.
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -11 },
   strip: { flexDirection: 'row' },
   fill: { flex: 1 },
 });

@@ -17,6 +17,6 @@ export function MarkNote({ words, onDismiss }: { words: string; onDismiss(): voi
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center' },
+  note: { flexDirection: 'row', alignItems: 'center', marginRight: -11 },
   words: { flex: 1 },
 });

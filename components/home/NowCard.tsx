@@ -6,22 +6,15 @@ import { TYPE } from '@/components/ui/tokens';
 import { Words, type WordsProps } from '@/components/ui/Words';
 import { ReadingWords } from '@/components/weather/ReadingWords';
 import { SkyIcon } from '@/components/weather/SkyIcon';
-import { spoken } from '@/core/alerts/highlight';
-import type { Field } from '@/core/forecast/fields';
-import { blankHour } from '@/core/forecast/schema';
-import { skyKind, skyWords } from '@/core/forecast/sky';
+import { skyKind } from '@/core/forecast/sky';
 import { isSunUp } from '@/core/forecast/sun';
-import { feelsLike, type NamedReading } from '@/core/home/details';
-import { extraFields, valueName } from '@/core/home/values';
-import { joined, MISSING } from '@/core/text';
-import { localDate } from '@/core/time/zone';
+import type { NamedReading } from '@/core/home/details';
+import { summarizeNow } from '@/core/home/now';
 
 import type { CardProps } from './cardProps';
 
-export const NOW_HEIGHT = TYPE.hero.line + 2 * TYPE.body.line + TYPE.caption.line;
-
-const known = (facts: NamedReading[]): NamedReading[] =>
-  facts.filter(({ reading }) => reading.text !== MISSING);
+const HERO_GAP = 4;
+export const NOW_HEIGHT = TYPE.hero.line + HERO_GAP + 2 * TYPE.body.line + TYPE.caption.line;
 
 function Facts({ facts, ...words }: { facts: NamedReading[] } & WordsProps): ReactNode {
   return (
@@ -37,40 +30,16 @@ function Facts({ facts, ...words }: { facts: NamedReading[] } & WordsProps): Rea
 
 /** The hero: the hour in progress, with today's high and low. */
 export function NowCard({ place, forecast, reader, highlighter, detail }: CardProps): ReactNode {
-  const { now, units, clock } = reader;
-  const hour = forecast.hours[0] ?? blankHour(now);
-  const today = forecast.days.find(({ date }) => date === localDate(now, clock.zone));
-  const temperature = highlighter.hour(hour, 'tempF');
-  const words = skyWords(hour) || (hour.tempF === null ? 'No forecast for this hour' : '');
-
-  const range = today
-    ? known([
-        { name: 'High', reading: highlighter.day(today, 'highF') },
-        {
-          name: today.highF === null ? 'Low tonight' : 'Low',
-          reading: highlighter.day(today, 'lowF'),
-        },
-      ])
-    : [];
-  const usual: Field[] = detail === 'full' ? ['windMph'] : ['precipPct'];
-  const fields = new Set([...usual, ...extraFields([hour], 'compact', highlighter)]);
-  if (hour.precipPct) fields.add('precipPct');
-  const others = known([
-    feelsLike(hour, units),
-    ...[...fields].map((field) => ({
-      name: valueName(field, hour),
-      reading: highlighter.hour(hour, field),
-    })),
-  ]);
-  const said = [...range, ...others].map(({ name, reading }) => `${name} ${spoken(reading)}`);
-
+  const { hour, temperature, words, range, others, sentence } = summarizeNow(
+    forecast,
+    detail,
+    highlighter,
+    reader,
+  );
   return (
-    <Sentence
-      says={joined([`Now ${spoken(temperature)}`, words, ...said], '. ')}
-      style={styles.now}
-    >
+    <Sentence says={sentence} style={styles.now}>
       <View style={styles.hero}>
-        {skyKind(hour) && <SkyIcon sky={hour} sunUp={isSunUp(now, place)} size={58} />}
+        {skyKind(hour) && <SkyIcon sky={hour} sunUp={isSunUp(reader.now, place)} size={58} />}
         <ReadingWords size="hero" bell={temperature.bell}>
           {temperature.text}
         </ReadingWords>
@@ -90,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 10,
+    paddingBottom: HERO_GAP,
   },
   facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 12 },
 });

@@ -31,4 +31,4 @@ export function RangeBar({ span }: { span: Span | null }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ week: { flex: 1, height: 1, marginHorizontal: 10 } });
+const styles = StyleSheet.create({ week: { flex: 1, height: 1, marginHorizontal: 8 } });

@@ -1,5 +1,6 @@
-import type { DayPoint } from '@/core/forecast/schema';
 import type { HomeCard } from '@/core/preferences';
+
+import type { DayLine } from './days';
 
 export const CARD_NAMES: Record<HomeCard, string> = {
   now: 'Now',
@@ -17,12 +18,12 @@ export function withCardAt(order: readonly HomeCard[], card: HomeCard, index: nu
   return order.filter((each) => each !== card).toSpliced(index, 0, card);
 }
 
-export type HomeRow = { kind: HomeCard | 'freshness' } | { kind: 'day'; day: DayPoint };
+export type HomeRow = { kind: HomeCard | 'freshness' } | { kind: 'day'; line: DayLine };
 
 /** The cards as one list, in which each day is a row and the forecast's age is always near the top. */
-export function homeRows(cards: readonly HomeCard[], days: readonly DayPoint[]): HomeRow[] {
+export function homeRows(cards: readonly HomeCard[], week: readonly DayLine[]): HomeRow[] {
   if (cards.length === 0) return [];
-  const dayRows = days.map((day): HomeRow => ({ kind: 'day', day }));
+  const dayRows = week.map((line): HomeRow => ({ kind: 'day', line }));
   return cards
     .flatMap((kind): HomeRow[] => (kind === 'days' ? [{ kind }, ...dayRows] : [{ kind }]))
     .toSpliced(cards[0] === 'now' ? 1 : 0, 0, { kind: 'freshness' });

@@ -6,6 +6,7 @@ import { daylightWords } from '@/core/forecast/sunWords';
 import type { Preferences } from '@/core/preferences';
 import { capitalized, joined, MISSING } from '@/core/text';
 import { exactTime, type Clock } from '@/core/time/words';
+import { hourOfDay } from '@/core/time/zone';
 import { degrees, figure, type Units } from '@/core/units';
 
 import { EXTRA_FIELDS, extraFields, valueName, type ExtraField } from './values';
@@ -32,10 +33,16 @@ const UV_BANDS: [from: number, words: string][] = [
   [0, 'Low'],
 ];
 
+/** Miles per hour above the sustained wind. */
+const NOTABLE_GUST = 5;
+
 const NOTES: Record<ExtraField, (value: number, hour: HourPoint, units: Units) => string> = {
   windMph(mph, { windFromDeg, gustMph }, units) {
     const from = mph > 0 && windFromDeg !== null && `from ${compassPoint(windFromDeg)}`;
-    const gusts = gustMph !== null && gustMph > mph && `gusts ${figure(gustMph, 'speed', units)}`;
+    const gusts =
+      gustMph !== null &&
+      gustMph >= mph + NOTABLE_GUST &&
+      `gusts ${figure(gustMph, 'speed', units)}`;
     return capitalized(joined([from, gusts], ', '));
   },
   humidityPct: (_percent, { dewPointF }, units) =>
@@ -69,8 +76,9 @@ export function hourDetails(
 export function sunDetails(sun: SunDay, clock: Clock): NamedReading[] {
   const at = (time: number | null): Reading =>
     unwatched(time === null ? MISSING : exactTime(time, clock));
+  const setsLate = sun.sunset !== null && hourOfDay(sun.sunset, clock.zone) < 6;
   return [
     { name: 'Sunrise', reading: at(sun.sunrise), note: daylightWords(sun, true).join(' ') },
-    { name: 'Sunset', reading: at(sun.sunset) },
+    { name: 'Sunset', reading: at(sun.sunset), note: setsLate ? 'After midnight' : '' },
   ];
 }
