@@ -6,16 +6,15 @@ import { useDevice } from './device';
 
 export interface Erasure {
   erasing: boolean;
-  /** The last try could not reach the server, and erased nothing. */
-  failed: boolean;
-  erase(onErased: () => void): void;
+  /** `erased` is false, and nothing is gone, when the server could not be reached. */
+  erase(onDone: (erased: boolean) => void): void;
 }
 
 /** Erases all that the server and the phone hold about the user. */
 export function useErasure(): Erasure {
   const device = useDevice();
   const client = useQueryClient();
-  const { mutate, isPending, data } = useMutation({
+  const { mutate, isPending } = useMutation({
     async mutationFn() {
       const erased = await eraseEverything(device);
       if (erased) client.removeQueries();
@@ -24,7 +23,6 @@ export function useErasure(): Erasure {
   });
   return {
     erasing: isPending,
-    failed: data === false,
-    erase: (onErased) => mutate(undefined, { onSuccess: (erased) => erased && onErased() }),
+    erase: (onDone) => mutate(undefined, { onSuccess: onDone }),
   };
 }

@@ -7,28 +7,28 @@ import { WordButton } from '@/components/ui/WordButton';
 import { Words } from '@/components/ui/Words';
 import { useErasure } from '@/contexts/erasure';
 
+const DELETED = { title: 'Your data is deleted' };
+const UNREACHABLE = {
+  title: 'Nothing was deleted',
+  body: 'The server couldn’t be reached. Check your connection and try again.',
+};
+
 export function DeleteMyData(): ReactNode {
   const toast = useToast();
   const [asking, setAsking] = useState(false);
-  const { erasing, failed, erase } = useErasure();
+  const { erasing, erase } = useErasure();
 
   function confirm(): void {
     setAsking(false);
-    erase(() => {
-      toast({ title: 'Your data is deleted' });
+    erase((erased) => {
+      toast(erased ? DELETED : UNREACHABLE);
       // With no place left, the tabs lead on to Onboarding.
-      goBack();
+      if (erased) goBack();
     });
   }
 
   return (
     <>
-      {failed && (
-        <Words size="caption" tone="accent" role="alert">
-          Nothing was deleted, because the server couldn’t be reached. Check your connection and try
-          again.
-        </Words>
-      )}
       <WordButton
         label={erasing ? 'Deleting…' : 'Delete my data'}
         disabled={erasing}
