@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touch } from '@/components/ui/Touch';
@@ -34,7 +34,10 @@ export function DayRow({ line, columns, forecast, reader, highlighter }: Props):
   const { day, name, chance, low, high, span } = line;
   const { nameSize, stacked, hasBar, widths } = columns;
   const [open, setOpen] = useRecyclingState(false, [day.date]);
-  const peaks = dayPeaks(day, forecast.hours, highlighter, reader);
+  const peaks = useMemo(
+    () => dayPeaks(day, forecast.hours, highlighter, reader),
+    [day, forecast.hours, highlighter, reader],
+  );
   return (
     <>
       <Touch
