@@ -2,8 +2,8 @@ import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { Scene } from '@/components/shell/Scene';
 import { TabBar } from '@/components/shell/TabBar';
-import { TabScene } from '@/components/shell/TabScene';
 import { usePlaces } from '@/contexts/places';
 
 export default function MainTabs(): ReactNode {
@@ -11,7 +11,7 @@ export default function MainTabs(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={(props) => <TabBar {...props} />}
     />
   );

@@ -3,9 +3,15 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/components/ui/theme';
+
+import { Scene } from './Scene';
+
+// By default a browser gives a covered screen no size, and a list on it then draws all its rows.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 /** The stack of screens, with the system's bars and ground matched to the theme. */
 export function Routes(): ReactNode {
@@ -22,8 +28,10 @@ export function Routes(): ReactNode {
         screenOptions={{
           headerShown: false,
           animation,
+          presentation: PRESENTATION,
           contentStyle: { backgroundColor: colors.paper },
         }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
 /** A phone detaches a hidden tab by itself. */
-export function TabScene({ children }: { children: ReactNode }): ReactNode {
+export function Scene({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
