@@ -2,9 +2,8 @@ import { INSTALL_LIMITS } from './install';
 import type { Plan } from './plans';
 import { capitalized, counted, joined } from './text';
 import { TIER_LIMITS, tierAllowing, type Tier, type TierLimits } from './tiers';
-import { DAY } from './time/durations';
 import { dayName } from './time/words';
-import { localDate } from './time/zone';
+import { dayNumber, localDate } from './time/zone';
 
 export const PERIOD_NOUNS: Record<Plan['period'], string> = { monthly: 'month', yearly: 'year' };
 
@@ -41,7 +40,8 @@ export function usageWords(used: number, limit: number): string {
 /** The store, not Fairbell, knows whether the plan will renew. */
 export function expiryWords(expiresAt: number, now: number, zone: string): string {
   if (expiresAt <= now) return 'Waiting for the store to confirm a renewal.';
-  const year = expiresAt - now >= 7 * DAY && localDate(expiresAt, zone).slice(0, 4);
+  const daysLeft = dayNumber(expiresAt, zone) - dayNumber(now, zone);
+  const year = daysLeft > 7 && localDate(expiresAt, zone).slice(0, 4);
   return `Paid until ${joined([dayName(expiresAt, now, zone), year], ', ')}.`;
 }
 
