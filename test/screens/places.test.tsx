@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
 
 import { withApp } from '@/test/support/openApp';
@@ -28,6 +28,7 @@ test('onboarding says why before each prompt, and ends at the forecast', async (
   await press('Allow notifications');
 
   expect(await button('Near Boulder, CO. Switch location')).toBeOnTheScreen();
+  expect(await button(/^Updated /)).toBeOnTheScreen();
   expect(phone.permissions).toEqual({ location: 'granted', notifications: 'granted' });
   expect(router.canGoBack()).toBe(false);
 });
@@ -46,6 +47,7 @@ test('a refused position leads to the search, which the system’s Back returns 
   await press('Save');
 
   expect(await button('San Juan, PR. Switch location')).toBeOnTheScreen();
+  expect(await button(/^Updated /)).toBeOnTheScreen();
   expect(router.canGoBack()).toBe(false);
 });
 
@@ -67,5 +69,6 @@ test('places are moved and deleted by their buttons', async () => {
   await press('Delete');
   expect(screen.getByText('Temperature below 35 °F')).toBeOnTheScreen();
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
-  await waitFor(() => expect(names()).toEqual(['Boulder']));
+  expect(await screen.findByText('1 of 2 used')).toBeOnTheScreen();
+  expect(names()).toEqual(['Boulder']);
 });
