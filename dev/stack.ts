@@ -65,9 +65,10 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
   let databases = 0;
   let server: AlertServer | undefined;
 
+  const weather = new SampleWeather(now);
   const controlled: Controlled = {
-    weather: new SampleWeather(now),
-    radar: new SampleRadar(now),
+    weather,
+    radar: new SampleRadar(weather),
     store: new LocalStore(now),
     push: new LocalPush(),
     runChecks: async () => server?.engine.runOnce(),
@@ -80,7 +81,7 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
     server.http.routing(raw, reply.hijack().raw);
   });
   await gateway.register(cors);
-  await gateway.register(recording?.routes ?? weatherRoutes(controlled.weather), {
+  await gateway.register(recording?.routes ?? weatherRoutes(weather), {
     prefix: '/nws',
   });
   const census: SampleCensus = { fault: null };

@@ -5,11 +5,11 @@ import { RADAR_REGIONS } from '@/core/radar/regions';
 import { TILE_SIZE } from '@/core/radar/sources';
 import { toIso } from '@/core/time/durations';
 
+import { spotAt, type Area } from './mercator';
 import type { SampleRadar } from './sampleRadar';
-import type { Area } from './storms';
+import { echoesOver } from './storms';
 import { drawTile } from './tiles';
 
-const EARTH_RADIUS_KM = 6378.137;
 const MAP_EDGE_KM = 20038;
 
 const edge = z.number();
@@ -30,9 +30,7 @@ const getMapSchema = z.object({
 
 function areaOf({ crs, bbox: [west, south, east, north] }: z.infer<typeof getMapSchema>): Area {
   if (crs === 'EPSG:3857') return [west / 1000, south / 1000, east / 1000, north / 1000];
-  const x = (lon: number): number => (EARTH_RADIUS_KM * lon * Math.PI) / 180;
-  const y = (lat: number): number => EARTH_RADIUS_KM * Math.asinh(Math.tan((lat * Math.PI) / 180));
-  return [x(west), y(south), x(east), y(north)];
+  return [...spotAt(west, south), ...spotAt(east, north)];
 }
 
 function capabilities(layers: string[], times: number[]): string {
@@ -68,7 +66,8 @@ export function radarRoutes(radar: SampleRadar): FastifyPluginAsync {
     if (area.some((side) => Math.abs(side) > MAP_EDGE_KM)) return null;
     const miss = (time: number): number => Math.abs(time - asked.time);
     const nearest = radar.times().reduce((best, time) => (miss(time) < miss(best) ? time : best));
-    return drawTile(asked.layers.slice(region.length + 1), area, nearest);
+    const product = asked.layers.slice(region.length + 1);
+    return drawTile(product, echoesOver(area, nearest, radar.severeStorms()));
   }
 
   return async (app) => {

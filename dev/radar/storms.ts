@@ -3,11 +3,17 @@ import { alea } from 'seedrandom';
 import { TILE_SIZE } from '@/core/radar/sources';
 import { HOUR } from '@/core/time/durations';
 
-/** West, south, east and north, in kilometres of the Mercator map. */
-export type Area = readonly [number, number, number, number];
+import type { Area, Spot } from './mercator';
+import { noise, raggedNoise } from './noise';
 
-/** An oval of echo, leaning north-east. */
-interface Cell {
+/** A severe storm, where it is at one moment. */
+export interface Sighting {
+  spot: Spot;
+  time: number;
+}
+
+/** A thunderstorm's core. Its position is in the moving air, in which it stands still. */
+interface Core {
   x: number;
   y: number;
   radius: number;
@@ -16,88 +22,98 @@ interface Cell {
 }
 
 // Looking Math up for every pixel is slow inside Jest's sandbox.
-const { ceil, cos, floor, max, min, sin, sqrt } = Math;
+const { abs, cos, floor, max, min, sin, sqrt, tanh } = Math;
 
-/** One line of storms in each square of this side, so that a phone's view always holds some. */
-const SPACING = 300;
-const DRIFT_PER_HOUR = { east: 52, north: 18 };
-const NOISE_SIDE = 64;
-const NOISE = Float32Array.from({ length: NOISE_SIDE ** 2 }, alea('radar'));
+/** One row of cores in each square of this side, so that some are near any place. */
+const SPACING = 240;
+const WIND_PER_HOUR = { east: 52, north: 18 };
+/** The mosaic's cells, which show as blocks close in. */
+const GRAIN = 1.2;
+/** How many radii a core's rain blows downwind. */
+const PLUME = 2.4;
 
-const noiseAt = (x: number, y: number): number =>
-  NOISE[(y & (NOISE_SIDE - 1)) * NOISE_SIDE + (x & (NOISE_SIDE - 1))] ?? 0;
+const inTheAir = ([x, y]: Spot, hours: number): Spot => [
+  x - hours * WIND_PER_HOUR.east,
+  y - hours * WIND_PER_HOUR.north,
+];
 
-/** Smooth noise from −0.5 to 0.5. */
-function noise(x: number, y: number): number {
-  const column = floor(x);
-  const row = floor(y);
-  const across = x - column;
-  const below = noiseAt(column, row) * (1 - across) + noiseAt(column + 1, row) * across;
-  const above = noiseAt(column, row + 1) * (1 - across) + noiseAt(column + 1, row + 1) * across;
-  return below + (above - below) * (y - row) - 0.5;
+/** From 0 in fair weather to 1 along a front. Fronts run from south-west to north-east. */
+function unrest(x: number, y: number): number {
+  const front = sin((x - 0.6 * y) / 170 + 5 * noise(x / 900, y / 900));
+  return max(0, min(1, 0.3 + 0.42 * front + noise(x / 600, y / 600)));
 }
 
-/** A few cores in a row, each growing and fading, with lighter rain trailing them. */
-function stormLine(column: number, row: number, hours: number): Cell[] {
+/** A lone shower or two in fair weather, a squall line along a front. Each grows and fades. */
+function coresIn(column: number, row: number, hours: number): Core[] {
   const random = alea(`${column},${row}`);
-  const x = (column + 0.15 + 0.7 * random()) * SPACING;
-  const y = (row + 0.15 + 0.7 * random()) * SPACING;
-  const heading = 0.7 + 0.8 * random();
-  const count = 2 + floor(4 * random());
-  const vigor = 0.7 + 0.08 * count;
-  const cores = Array.from({ length: count }, (_, index) => {
-    const along = (index - count / 2 + random()) * 40;
+  const x = (column + random()) * SPACING;
+  const y = (row + random()) * SPACING;
+  const heading = 0.8 + 0.6 * random();
+  const vigor = unrest(x, y);
+  const count = 2 + floor(7 * vigor + 2 * random());
+  return Array.from({ length: count }, (_, index) => {
+    const along = (index - count / 2 + random()) * (44 - 22 * vigor);
+    const bow = along ** 2 / 400 + (50 - 40 * vigor) * random();
     return {
-      x: x + along * cos(heading),
+      x: x + along * cos(heading) - bow,
       y: y + along * sin(heading),
-      radius: 22 + 22 * random(),
-      peak: vigor * (46 + 16 * random()) + 9 * sin(2 * hours + 7 * random()),
+      radius: (11 + 23 * vigor) * (0.6 + 0.8 * random()),
+      peak: 40 + 17 * vigor + 12 * random() + 7 * sin(2 * hours + 7 * random()),
     };
   });
-  return [{ x: x - 24, y: y + 14, radius: 22 * count, peak: 34 * vigor }, ...cores];
+}
+
+/** Steep on the side that feeds the storm, and trailing away downwind. */
+function coreEcho(core: Core, x: number, y: number, hours: number): number {
+  const east = (x - core.x) / core.radius;
+  const north = (y - core.y) / core.radius;
+  const downwind = 0.8 * east + 0.6 * north;
+  const across = 0.8 * north - 0.6 * east;
+  const along = downwind > 0 ? downwind / PLUME : downwind;
+  const aside = across > 0 ? across / 1.4 : across * 1.3;
+  const outward = sqrt(along * along + aside * aside);
+  if (outward > 1.3) return 0;
+  return core.peak * (1 - outward ** 0.8 + 0.3 * raggedNoise(x / 13, y / 13 + hours, 2));
+}
+
+/** Sheets of steady rain along a front, which break up into streaks away from it. */
+function sheetEcho(x: number, y: number, hours: number): number {
+  const lift = unrest(x + 50, y);
+  if (lift === 0) return 0;
+  const streaks = raggedNoise((x + y) / 260 + hours / 9, (y - x) / 130, 5);
+  return 36 * min(1, 5 * lift) * tanh(2 * (0.9 * lift + 1.1 * streaks - 0.54));
 }
 
 /** The echo at each pixel of a tile in dBZ, row by row from the north-west. */
-export function echoesOver([west, south, east, north]: Area, time: number): Float32Array {
+export function echoesOver(area: Area, time: number, severe: readonly Sighting[]): Float32Array {
   const hours = time / HOUR;
-  // The storms stand still while the tile slides the other way.
-  const left = west - hours * DRIFT_PER_HOUR.east;
-  const top = north - hours * DRIFT_PER_HOUR.north;
-  const pixelWidth = (east - west) / TILE_SIZE;
-  const pixelHeight = (north - south) / TILE_SIZE;
-  const echoes = new Float32Array(TILE_SIZE ** 2);
+  const [west, south] = inTheAir([area[0], area[1]], hours);
+  const [east, north] = inTheAir([area[2], area[3]], hours);
 
-  function draw({ x, y, radius, peak }: Cell): void {
-    const reach = 1.2 * radius;
-    const firstColumn = max(0, floor((x - reach - left) / pixelWidth));
-    const endColumn = min(TILE_SIZE, ceil((x + reach - left) / pixelWidth));
-    const endRow = min(TILE_SIZE, ceil((top - y + reach) / pixelHeight));
-    for (let row = max(0, floor((top - y - reach) / pixelHeight)); row < endRow; row++) {
-      for (let column = firstColumn; column < endColumn; column++) {
-        const dx = (left + column * pixelWidth - x) / radius;
-        const dy = (top - row * pixelHeight - y) / radius;
-        const echo = peak * (1 - sqrt(1.4 * dx * dx + 0.9 * dy * dy - 0.8 * dx * dy));
-        const pixel = row * TILE_SIZE + column;
-        echoes[pixel] = max(echoes[pixel] ?? 0, echo);
-      }
-    }
-  }
-
-  const square = (kilometres: number): number => floor(kilometres / SPACING);
-  for (let row = square(top - north + south) - 1; row <= square(top) + 1; row++) {
-    for (let column = square(left) - 1; column <= square(left + east - west) + 1; column++) {
-      stormLine(column, row, hours).forEach(draw);
-    }
-  }
-
-  return echoes.map((echo, pixel) => {
-    if (echo === 0) return 0;
-    const x = left + (pixel % TILE_SIZE) * pixelWidth;
-    const y = top - floor(pixel / TILE_SIZE) * pixelHeight;
-    const ragged =
-      16 * noise((x + y) / 24 + hours, (x - y) / 24) +
-      11 * noise(x / 7, y / 7 - hours) +
-      6 * noise(x / 2.5, y / 2.5);
-    return echo + ragged * min(1, echo / 6);
+  const cores = severe.map((sighting): Core => {
+    const [x, y] = inTheAir(sighting.spot, sighting.time / HOUR);
+    return { x, y, radius: 38, peak: 74 };
   });
+  for (let row = floor(south / SPACING) - 1; row <= north / SPACING + 1; row++) {
+    for (let column = floor(west / SPACING) - 1; column <= east / SPACING + 1; column++) {
+      cores.push(...coresIn(column, row, hours));
+    }
+  }
+
+  const cellAt = (from: number, to: number, pixel: number): number =>
+    GRAIN * floor((from + ((to - from) * pixel) / TILE_SIZE) / GRAIN);
+  const echoes = new Float32Array(TILE_SIZE ** 2);
+  for (let row = 0; row < TILE_SIZE; row++) {
+    const y = cellAt(north, south, row);
+    const near = cores.filter((core) => abs(core.y - y) < 3 * core.radius);
+    for (let column = 0; column < TILE_SIZE; column++) {
+      const x = cellAt(west, east, column);
+      let echo = sheetEcho(x, y, hours);
+      for (const core of near) {
+        if (abs(core.x - x) < 3 * core.radius) echo = max(echo, coreEcho(core, x, y, hours));
+      }
+      if (echo > 0) echoes[row * TILE_SIZE + column] = echo + 6 * raggedNoise(x / 5, y / 5, 2);
+    }
+  }
+  return echoes;
 }

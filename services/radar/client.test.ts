@@ -6,7 +6,7 @@ import { regionAt } from '@/core/radar/regions';
 import { RADAR_SOURCES } from '@/core/radar/sources';
 import { radarRoutes } from '@/dev/radar/routes';
 import { SampleRadar } from '@/dev/radar/sampleRadar';
-import { BOULDER } from '@/dev/weather/sampleWeather';
+import { BOULDER, SampleWeather } from '@/dev/weather/sampleWeather';
 import { MORNING } from '@/test/support/samples';
 
 import { createRadarClient } from './client';
@@ -21,7 +21,7 @@ const client = (isOnline = true) =>
   createRadarClient({ baseUrl, backoffMs: 1, isOnline: () => isOnline });
 
 beforeEach(async () => {
-  radar = new SampleRadar(() => MORNING);
+  radar = new SampleRadar(new SampleWeather(() => MORNING));
   service = Fastify({ forceCloseConnections: true });
   baseUrl = await service.register(radarRoutes(radar)).listen({ host: '127.0.0.1', port: 0 });
 });
