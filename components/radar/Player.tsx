@@ -44,7 +44,7 @@ export function Player({ place, frames, playback, busy }: Props): ReactNode {
       </View>
       {isDelayed(frames, now) && (
         <Words size="caption" tone="accent">
-          Radar is delayed. Storms may have moved.
+          Delayed. Storms may have moved.
         </Words>
       )}
       <View style={styles.controls}>

@@ -30,7 +30,7 @@ export function RadarLegend({ source }: { source: RadarSource }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', gap: 3 },
+  legend: { flexDirection: 'row', gap: 3, marginTop: 6 },
   band: { flexGrow: 1, minWidth: 28, gap: 4 },
   swatches: { flexDirection: 'row', opacity: RADAR_OPACITY },
   swatch: { flexGrow: 1, height: 5 },

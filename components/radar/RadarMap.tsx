@@ -9,13 +9,13 @@ import { TILE_SIZE } from '@/core/radar/sources';
 import { SECOND } from '@/core/time/durations';
 
 import { googleStyle } from './googleStyle';
-import { MARKER_SIZE, RADAR_OPACITY, ZOOM_RANGE, type RadarMapProps } from './mapContract';
+import { MARKER_SIZE, RADAR_OPACITY, ZOOM, type RadarMapProps } from './mapContract';
 
 const READY_WITHIN = 15 * SECOND;
 const TILES_ACROSS_A_PHONE = 1.5;
 
-function squareAround({ lat, lon }: Position, zoom: number): Region {
-  const longitudeDelta = (360 / 2 ** zoom) * TILES_ACROSS_A_PHONE;
+function squareAround({ lat, lon }: Position): Region {
+  const longitudeDelta = (360 / 2 ** ZOOM.first) * TILES_ACROSS_A_PHONE;
   const latitudeDelta = longitudeDelta * Math.cos((lat * Math.PI) / 180);
   return { latitude: lat, longitude: lon, latitudeDelta, longitudeDelta };
 }
@@ -33,15 +33,7 @@ export function RadarMap(props: RadarMapProps): ReactNode {
   return hasKey && <GoogleMap {...props} />;
 }
 
-function GoogleMap({
-  ref,
-  place,
-  zoom,
-  hazards,
-  templates,
-  shown,
-  onFailure,
-}: RadarMapProps): ReactNode {
+function GoogleMap({ ref, place, hazards, templates, shown, onFailure }: RadarMapProps): ReactNode {
   const theme = useTheme();
   const { ink, paper } = theme.colors;
   const map = useRef<MapView>(null);
@@ -57,14 +49,14 @@ function GoogleMap({
   useImperativeHandle(
     ref,
     () => ({
-      recenter: () => map.current?.animateToRegion(squareAround(place, zoom)),
+      recenter: () => map.current?.animateToRegion(squareAround(place)),
       zoomBy: (levels) =>
         void map.current?.getCamera().then(
-          (camera) => map.current?.animateCamera({ zoom: (camera.zoom ?? zoom) + levels }),
+          (camera) => map.current?.animateCamera({ zoom: (camera.zoom ?? ZOOM.first) + levels }),
           () => null,
         ),
     }),
-    [place, zoom],
+    [place],
   );
 
   return (
@@ -74,9 +66,9 @@ function GoogleMap({
       accessibilityLabel={`Radar map around ${place.name}`}
       style={StyleSheet.absoluteFill}
       customMapStyle={googleStyle(theme)}
-      initialRegion={squareAround(place, zoom)}
-      minZoomLevel={ZOOM_RANGE.min}
-      maxZoomLevel={ZOOM_RANGE.max}
+      initialRegion={squareAround(place)}
+      minZoomLevel={ZOOM.min}
+      maxZoomLevel={ZOOM.max}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -8,9 +8,10 @@ import { useTheme } from '@/components/ui/theme';
 import { useRadar } from '@/contexts/radar';
 import { useHazards } from '@/contexts/weather';
 import { positionKey, type Place } from '@/core/places';
+import type { MapFailure } from '@/core/radar/failures';
 import type { RadarRegion } from '@/core/radar/regions';
 
-import type { MapControls, MapFailure } from './mapContract';
+import type { MapControls } from './mapContract';
 import { Player } from './Player';
 import { RadarLegend } from './RadarLegend';
 import { RadarMap } from './RadarMap';
@@ -60,7 +61,6 @@ export function RadarView({ place, region, map, onMap }: Props): ReactNode {
               key={positionKey(place)}
               ref={onMap}
               place={place}
-              zoom={region.zoom}
               hazards={hazards}
               templates={playback.templates}
               shown={playback.frame?.template}
@@ -91,6 +91,6 @@ export function RadarView({ place, region, map, onMap }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   page: { gap: 0, paddingTop: 0, paddingBottom: 14 },
-  map: { flexGrow: 1, minHeight: 170, marginBottom: 14 },
+  map: { flexGrow: 1, minHeight: 180, marginBottom: 14 },
   source: { marginTop: 18 },
 });

@@ -8,8 +8,8 @@ import { Touch } from '@/components/ui/Touch';
 import type { MapControls } from './mapContract';
 
 const STEPS = [
-  { icon: 'add', label: 'Zoom in', levels: 1 },
   { icon: 'remove', label: 'Zoom out', levels: -1 },
+  { icon: 'add', label: 'Zoom in', levels: 1 },
 ] as const;
 
 /** For whoever cannot pinch. Each has a disc behind it, so that it shows over a storm. */
@@ -30,6 +30,6 @@ export function ZoomButtons({ map }: { map: MapControls }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', bottom: 4 },
+  corner: { position: 'absolute', bottom: 4, flexDirection: 'row' },
   disc: { alignSelf: 'center', padding: 6, borderWidth: 1, borderRadius: 99 },
 });

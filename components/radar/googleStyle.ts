@@ -2,7 +2,8 @@ import type { MapStyleElement } from 'react-native-maps';
 
 import type { Theme } from '@/components/ui/theme';
 
-const WATER = { dark: '#1A1A1A', light: '#EBEBEB' };
+import { WATER } from './mapContract';
+
 const HIDDEN = [{ visibility: 'off' }];
 
 /** Google's map in the theme's greys, so that the radar is the only colour. */

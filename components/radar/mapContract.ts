@@ -2,14 +2,15 @@ import type { Ref } from 'react';
 
 import type { HazardMessage } from '@/core/hazards/schema';
 import type { Place } from '@/core/places';
+import type { MapFailure } from '@/core/radar/failures';
 
 /** Lets borders show through a storm. */
 export const RADAR_OPACITY = 0.85;
-/** The mosaic's cells are a kilometre wide, so there is nothing more to see closer in. */
-export const ZOOM_RANGE = { min: 4, max: 11 };
+/** The first view holds the storms within a few hours. Closer than `max` there is no more detail. */
+export const ZOOM = { min: 4, first: 7, max: 11 };
 export const MARKER_SIZE = 16;
-
-export type MapFailure = 'noMapsKey' | 'mapDown' | 'tilesDown';
+/** Just enough off the ground's colour to tell a bay from a peninsula. */
+export const WATER = { dark: '#171717', light: '#F0F0F0' };
 
 export interface MapControls {
   recenter(): void;
@@ -20,7 +21,6 @@ export interface MapControls {
 export interface RadarMapProps {
   ref: Ref<MapControls>;
   place: Place;
-  zoom: number;
   /** Those with a polygon are outlined. */
   hazards: readonly HazardMessage[];
   /** The frames to keep loaded, by their tile templates. */

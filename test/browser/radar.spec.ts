@@ -229,7 +229,7 @@ test('American Samoa has no radar, and says so', async ({ page, open, stack }) =
 test('radar that has stopped updating is marked', async ({ page, open, stack }) => {
   stack.radar.delayMs = 50 * MINUTE;
   await open('/radar');
-  await expect(page.getByText('Radar is delayed.')).toBeVisible();
+  await expect(page.getByText('Delayed. Storms may have moved.')).toBeVisible();
   await expect(page.getByText('7:28 AM')).toBeVisible();
 });
 

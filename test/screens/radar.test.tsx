@@ -1,3 +1,4 @@
+import { cleanupAsync } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { act, fireEvent, render, screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -26,8 +27,11 @@ const shownTemplates = () =>
   layers().flatMap(({ props }) => (props.opacity > 0 ? [props.urlTemplate] : []));
 
 describe('on the Radar tab', () => {
-  // Radar redraws when the phone goes offline, as it does at the end of every test.
-  afterEach(() => act(async () => phone.setConnected(false)));
+  // Going offline first keeps the app's retries from outliving the test.
+  afterEach(async () => {
+    act(() => phone.setConnected(false));
+    await cleanupAsync();
+  });
   const app = withApp();
 
   test('Google’s map opens on the place, with its region’s newest tiles and its warning', async () => {
@@ -121,7 +125,7 @@ describe('the map alone', () => {
     ['does not fail once it is ready', true, []],
   ])('%s', (_name, getsReady, failures) => {
     const onFailure = jest.fn();
-    const scene = { place: aPlace(), zoom: 7, hazards: [], templates: [], shown: undefined };
+    const scene = { place: aPlace(), hazards: [], templates: [], shown: undefined };
     render(
       <ThemeProvider choice="dark" accent="amber">
         <RadarMap {...scene} ref={null} onBusy={jest.fn()} onFailure={onFailure} />

@@ -11,18 +11,17 @@ import {
 } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { RADAR_OPACITY, ZOOM_RANGE, type RadarMapProps } from '@/components/radar/mapContract';
+import { RADAR_OPACITY, WATER, ZOOM, type RadarMapProps } from '@/components/radar/mapContract';
 import { useTheme } from '@/components/ui/theme';
 
 import { FrameLayer } from './frameLayer';
 import { NameLayer } from './nameLayer';
-import { borderLayer, hazardLayer, UNDER_RADAR } from './outlines';
+import { GroundLayer, hazardLayer, UNDER_RADAR } from './outlines';
 
 /** The radar over bundled outlines, for a browser. */
 export function LeafletMap(props: RadarMapProps): ReactNode {
-  const { zoom, place } = props;
-  const { lat, lon, name } = place;
-  const { colors } = useTheme();
+  const { lat, lon, name } = props.place;
+  const { scheme } = useTheme();
   const animate = !useReducedMotion();
   const [map, setMap] = useState<L.Map | null>(null);
 
@@ -30,9 +29,9 @@ export function LeafletMap(props: RadarMapProps): ReactNode {
     (element: HTMLDivElement) => {
       const made = L.map(element, {
         center: [lat, lon],
-        zoom,
-        minZoom: ZOOM_RANGE.min,
-        maxZoom: ZOOM_RANGE.max,
+        zoom: ZOOM.first,
+        minZoom: ZOOM.min,
+        maxZoom: ZOOM.max,
         preferCanvas: true,
         zoomControl: false,
         attributionControl: false,
@@ -50,7 +49,7 @@ export function LeafletMap(props: RadarMapProps): ReactNode {
         made.remove();
       };
     },
-    [lat, lon, zoom, animate],
+    [lat, lon, animate],
   );
 
   return (
@@ -59,7 +58,7 @@ export function LeafletMap(props: RadarMapProps): ReactNode {
         ref={attach}
         role="application"
         aria-label={`Radar map around ${name}`}
-        style={{ flex: 1, background: colors.paper, isolation: 'isolate' }}
+        style={{ flex: 1, background: WATER[scheme], isolation: 'isolate' }}
       />
       {map && <Layers {...props} map={map} animate={animate} />}
     </>
@@ -78,30 +77,32 @@ function Layers({
   map,
   animate,
   place,
-  zoom,
   hazards,
   templates,
   shown,
   ...reports
 }: RadarMapProps & { map: L.Map; animate: boolean }): ReactNode {
   const { ink, paper, muted, hairline } = useTheme().colors;
-  const borders = useMemo(() => borderLayer(muted, hairline), [muted, hairline]);
+  const ground = useMemo(
+    () => new GroundLayer({ paper, muted, hairline }),
+    [paper, muted, hairline],
+  );
   const warnings = useMemo(() => hazardLayer(hazards, ink, paper), [hazards, ink, paper]);
   const names = useMemo(
     () => new NameLayer(place, { ink, paper, muted }),
     [place, ink, paper, muted],
   );
-  useLayer(map, borders);
+  useLayer(map, ground);
   useLayer(map, warnings);
   useLayer(map, names);
 
   useImperativeHandle(
     ref,
     () => ({
-      recenter: () => map.setView([place.lat, place.lon], zoom, { animate }),
+      recenter: () => map.setView([place.lat, place.lon], ZOOM.first, { animate }),
       zoomBy: (levels) => map.setZoom(map.getZoom() + levels),
     }),
-    [map, place, zoom, animate],
+    [map, place, animate],
   );
 
   return templates.map((template) => (

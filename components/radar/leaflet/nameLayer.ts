@@ -2,9 +2,15 @@ import * as L from 'leaflet';
 
 import { MARKER_SIZE } from '@/components/radar/mapContract';
 import type { Theme } from '@/components/ui/theme';
-import { TYPE, TYPEFACE } from '@/components/ui/tokens';
+import { SPACE, TYPE, TYPEFACE } from '@/components/ui/tokens';
+import type { Position } from '@/core/places';
 
-import { CITIES, type NamedSpot } from './cities';
+import cities from './cities.json';
+import { LOCAL_ZOOM } from './outlines';
+
+interface NamedSpot extends Position {
+  name: string;
+}
 
 type Colors = Pick<Theme['colors'], 'ink' | 'muted' | 'paper'>;
 
@@ -13,6 +19,9 @@ const CITY_LOOK = { dot: 8, type: TYPE.label, tone: 'muted' } as const;
 type Look = typeof PLACE_LOOK | typeof CITY_LOOK;
 
 const WIDEST_NAME = 140;
+const ZOOM_BUTTONS = L.point(2 * SPACE.touch + 16, SPACE.touch + 4);
+/** A name is drawn again at each of these offsets in the ground's colour, to read over a storm. */
+const HALO = [-1.5, 0, 1.5].flatMap((x) => [-1.5, 0, 1.5].map((y) => `${x}px ${y}px 1px`));
 /** Of a letter, to its height: near enough to keep names apart without measuring them. */
 const LETTER_WIDTH = 0.6;
 
@@ -28,7 +37,7 @@ function namedDot(
   { dot, type, tone }: Look,
   colors: Colors,
 ): L.Marker {
-  const halo = Array(6).fill(`0 0 2px ${colors.paper}`).join();
+  const halo = HALO.map((offset) => `${offset} ${colors.paper}`).join();
   const html = styled(
     `display:flex;align-items:center;width:max-content;height:${dot}px;color:${colors[tone]}`,
     styled(
@@ -52,7 +61,8 @@ function namedDot(
 function roomFor(map: L.Map, { name, lat, lon }: NamedSpot, { dot, type }: Look): L.Bounds {
   const at = map.latLngToContainerPoint([lat, lon]);
   const width = Math.min(name.length * type.size * LETTER_WIDTH, WIDEST_NAME);
-  return L.bounds(at.subtract([dot, type.line * 0.6]), at.add([dot + width, type.line * 0.6]));
+  const clear = type.line * (map.getZoom() < LOCAL_ZOOM ? 1.6 : 0.6);
+  return L.bounds(at.subtract([dot, clear]), at.add([dot + width, clear]));
 }
 
 /** The place's marker, and every city in view whose name has room, the largest first. */
@@ -70,10 +80,14 @@ export class NameLayer extends L.LayerGroup {
   }
 
   private arrange(): void {
-    const view = L.bounds([0, 0], this._map.getSize());
-    const taken = [roomFor(this._map, this.place, PLACE_LOOK)];
+    const corner = this._map.getSize();
+    const view = L.bounds([0, 0], corner);
+    const taken = [
+      roomFor(this._map, this.place, PLACE_LOOK),
+      L.bounds(corner.subtract(ZOOM_BUTTONS), corner),
+    ];
     this.clearLayers().addLayer(namedDot(this.place, PLACE_LOOK, this.colors));
-    for (const city of CITIES) {
+    for (const city of cities) {
       const room = roomFor(this._map, city, CITY_LOOK);
       if (!view.contains(room) || taken.some((other) => other.overlaps(room))) continue;
       taken.push(room);
