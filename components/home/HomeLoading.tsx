@@ -23,6 +23,14 @@ const dash = (key: number): ReactNode => (
   </Words>
 );
 
+function HeroDash(): ReactNode {
+  return (
+    <Words size="hero" tone="muted" center aria-hidden>
+      {MISSING}
+    </Words>
+  );
+}
+
 function Outline({ card }: { card: HomeCard }): ReactNode {
   const [detail] = usePreference('detail');
   if (card === 'hours') {
@@ -46,28 +54,39 @@ function Outline({ card }: { card: HomeCard }): ReactNode {
 export function HomeLoading(): ReactNode {
   const [order] = usePreference('homeCards');
   const [hidden] = usePreference('hiddenCards');
+  const cards = shownCards(order, hidden);
+  const nowLeads = cards[0] === 'now';
   return (
     <View aria-busy>
-      <View style={styles.now}>
-        <Words size="hero" tone="muted" aria-hidden>
-          {MISSING}
-        </Words>
+      <View style={nowLeads ? styles.heroStatus : styles.status}>
+        {nowLeads && <HeroDash />}
         <Words center>Getting the forecast…</Words>
       </View>
       <View style={styles.cards} aria-hidden>
-        {shownCards(order, [...hidden, 'now']).map((card) => (
-          <Section key={card} caption={CARD_NAMES[card]}>
-            <Outline card={card} />
-          </Section>
-        ))}
+        {cards.slice(nowLeads ? 1 : 0).map((card) =>
+          card === 'now' ? (
+            <View key={card} style={styles.now}>
+              <HeroDash />
+            </View>
+          ) : (
+            <View key={card} style={card === 'hours' && styles.besideArrows}>
+              <Section caption={CARD_NAMES[card]}>
+                <Outline card={card} />
+              </Section>
+            </View>
+          ),
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  now: { alignItems: 'center', minHeight: NOW_HEIGHT + SPACE.touch },
-  cards: { gap: SPACE.section, paddingTop: (SPACE.touch - TYPE.caption.line) / 2 },
+  now: { minHeight: NOW_HEIGHT },
+  heroStatus: { minHeight: NOW_HEIGHT + SPACE.touch },
+  status: { minHeight: SPACE.touch, justifyContent: 'center' },
+  cards: { gap: SPACE.section },
+  besideArrows: { paddingTop: (SPACE.touch - TYPE.caption.line) / 2 },
   hours: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
   line: { flexDirection: 'row', alignItems: 'center', gap: '40%', minHeight: SPACE.touch },
 });
