@@ -1,5 +1,21 @@
+import { DENVER } from '@/test/support/forecasts';
+
 import { categoryOf } from './categories';
-import { paragraphsOf } from './words';
+import type { OfficialAlert } from './schema';
+import { hazardPeriod, paragraphsOf } from './words';
+
+test('a warning that begins within the minute reads as in force', () => {
+  const at = (time: string) => `2027-04-15T${time}-06:00`;
+  const period = (onset: string) =>
+    hazardPeriod(
+      { onset: at(onset), ends: at('09:00:00') } as OfficialAlert,
+      Date.parse(at('08:20:00')),
+      DENVER,
+    );
+
+  expect(period('08:20:40')).toBe('until 9 AM');
+  expect(period('08:21:00')).toBe('from 8:21 AM until 9 AM');
+});
 
 test('hard line breaks are undone, and paragraphs and bullets kept', () => {
   const text =

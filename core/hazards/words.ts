@@ -1,4 +1,5 @@
 import { joined, listed } from '@/core/text';
+import { MINUTE } from '@/core/time/durations';
 import { withOtherDay, zonedTime, type Clock } from '@/core/time/words';
 
 import type { HazardMessage, OfficialAlert } from './schema';
@@ -9,7 +10,9 @@ export function hazardPeriod(alert: OfficialAlert, now: number, clock: Clock): s
     withOtherDay(zonedTime(time, clock), time, now, clock.zone);
   const onset = Date.parse(alert.onset);
   const until = alert.ends ? words(Date.parse(alert.ends)) : 'further notice';
-  return joined([onset > now && `from ${words(onset)}`, `until ${until}`], ' ');
+  // A screen's clock moves once a minute, so it can trail a warning that has just begun.
+  const startsLater = onset >= now + MINUTE;
+  return joined([startsLater && `from ${words(onset)}`, `until ${until}`], ' ');
 }
 
 /** A raised damage threat is in the title, so that its push does not look like a repeat. */
