@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -68,4 +69,9 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// expo-task-manager adds the "fetch" mode, but the background task needs only "processing".
+export default withInfoPlist(config, (plist) => {
+  const modes = plist.modResults.UIBackgroundModes as string[];
+  plist.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+  return plist;
+});
