@@ -1,4 +1,3 @@
-import type { ViewToken } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 
@@ -9,46 +8,27 @@ import type { NotificationEvent } from '@/core/events';
 
 import { EventRow } from './EventRow';
 
-interface Props {
-  events: readonly NotificationEvent[];
-  /** The entries that are not marked "New". */
-  unmarked: ReadonlySet<string>;
-  onOpen(id: string): void;
-}
-
-/** An entry counts as read once it has been on the screen. */
-export function EventList({ events, unmarked, onOpen }: Props): ReactNode {
+/** Showing the list reads its entries, but each keeps its mark for this visit, until it is opened. */
+export function EventList({ events }: { events: readonly NotificationEvent[] }): ReactNode {
   const markRead = useMarkRead();
   const openEvent = useOpenEvent();
-  // Positions, not ids: the list reports nothing when an arrival takes a row that was in view.
-  const [rowsInView, setRowsInView] = useState<number[]>([]);
-  const noteRows = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<NotificationEvent>[] }) =>
-      setRowsInView(viewableItems.flatMap(({ index }) => index ?? [])),
-    [],
+  const [unmarked, setUnmarked] = useState(
+    () => new Set(events.filter(({ read }) => read).map(({ id }) => id)),
   );
 
-  useFocusEffect(
-    useCallback(
-      () => markRead(rowsInView.flatMap((row) => events[row]?.id ?? [])),
-      [markRead, rowsInView, events],
-    ),
-  );
+  useFocusEffect(useCallback(() => markRead(events.map(({ id }) => id)), [markRead, events]));
+
+  function open(event: NotificationEvent): void {
+    setUnmarked(new Set(unmarked).add(event.id));
+    openEvent(event);
+  }
 
   return (
     <RailList
       data={events}
       keyExtractor={({ id }) => id}
-      onViewableItemsChanged={noteRows}
       renderItem={({ item }) => (
-        <EventRow
-          event={item}
-          isNew={!unmarked.has(item.id)}
-          onPress={() => {
-            onOpen(item.id);
-            openEvent(item);
-          }}
-        />
+        <EventRow event={item} isNew={!unmarked.has(item.id)} onPress={() => open(item)} />
       )}
     />
   );
