@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { useToast } from '@/components/ui/Toasts';
 import { useTierChanges } from '@/contexts/holdings';
 import { tierChangeNews } from '@/core/downgrade';
@@ -11,7 +13,11 @@ export function PlanChangeNotice(): null {
     const news = tierChangeNews(holdings, before);
     if (!news) return;
     const { title, body, needsRemedy } = news;
-    toast({ title, body, onOpen: needsRemedy ? () => openRemedy(holdings) : undefined });
+    toast({
+      title,
+      body,
+      onOpen: () => (needsRemedy ? openRemedy(holdings) : router.navigate('/subscription')),
+    });
   });
   return null;
 }

@@ -84,7 +84,7 @@ test('a custom entry opens Home on its place, at its hour', async ({ page, open,
   await button(page, 'History, 1 new').click();
   await button(page, /^New.*Garden, from 3 AM Friday/).click();
 
-  await expect(page.getByLabel(/^3 AM.*the hour of your alert/)).toBeInViewport();
+  await expect(page.getByLabel(/^3 AM.*hour of your alert/)).toBeInViewport();
   expect((await stored(page, 'preferences')).selectedPlaceId).toBe(garden.id);
 });
 
