@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +12,7 @@ import { useForecast, useHazards, useRefresh } from '@/contexts/weather';
 import { hazardPeriod, hazardTitle } from '@/core/hazards/words';
 import type { Place } from '@/core/places';
 import { capitalized } from '@/core/text';
+import { SECOND } from '@/core/time/durations';
 import { stamp } from '@/core/time/words';
 
 interface BandProps {
@@ -43,13 +44,29 @@ function Band({ title, detail, filled, icon, onPress }: BandProps): ReactNode {
   );
 }
 
+/** True once a wait is long enough to speak of. A quick one must not make the screen jump. */
+function useDragsOn(waiting: boolean): boolean {
+  const [late, setLate] = useState(false);
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => setLate(true), 3 * SECOND);
+    return () => {
+      clearTimeout(timer);
+      setLate(false);
+    };
+  }, [waiting]);
+  return late;
+}
+
 /** A place's official alerts, and anything that keeps their absence from being an all-clear. */
 export function HazardBanners({ place }: { place: Place }): ReactNode {
   const { hazards, status, checkedAt } = useHazards(place);
   const { clock, now } = useReader(useForecast(place).forecast?.timeZone);
   const { refresh, refreshing } = useRefresh(place);
   const readOnly = !useActiveIds().places.has(place.id);
-  if (hazards.length === 0 && status !== 'failed' && !readOnly) return null;
+  const slow = useDragsOn(status === 'checking');
+  const unchecked = slow || status === 'failed';
+  if (hazards.length === 0 && !unchecked && !readOnly) return null;
 
   const lastChecked =
     checkedAt === null
@@ -69,9 +86,9 @@ export function HazardBanners({ place }: { place: Place }): ReactNode {
           }
         />
       ))}
-      {status === 'failed' && (
+      {unchecked && (
         <Band
-          title="Official alerts couldn’t be checked"
+          title={slow ? 'Still checking official alerts' : 'Official alerts couldn’t be checked'}
           detail={refreshing ? 'Checking…' : lastChecked}
           icon="refresh"
           onPress={refresh}
