@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,10 +21,20 @@ export interface Toast {
   urgent?: boolean;
 }
 
-const ToastContext = createContext<(toast: Toast) => void>(() => {});
+interface ToastControls {
+  show(toast: Toast): void;
+  withdraw(toast: Toast): void;
+}
 
-export function useToast(): (toast: Toast) => void {
-  return use(ToastContext);
+const ToastContext = createContext<ToastControls>({ show() {}, withdraw() {} });
+
+export function useToast(): ToastControls['show'] {
+  return use(ToastContext).show;
+}
+
+/** Takes back a toast that stays, once it has nothing left to tell. */
+export function useWithdrawToast(): ToastControls['withdraw'] {
+  return use(ToastContext).withdraw;
 }
 
 function ToastBand({ toast, onDone }: { toast: Toast; onDone(): void }): ReactNode {
@@ -67,15 +77,21 @@ function ToastBand({ toast, onDone }: { toast: Toast; onDone(): void }): ReactNo
 export function Toasts({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const [passing, setPassing] = useState<Toast | null>(null);
-  const [[staying, ...behind], setStaying] = useState<Toast[]>([]);
+  const [[staying], setStaying] = useState<Toast[]>([]);
 
-  const show = useCallback((toast: Toast): void => {
-    if (!toast.onOpen) return setPassing(toast);
-    setStaying((shown) => {
-      const others = shown.filter(({ urgent }) => urgent !== toast.urgent);
-      return toast.urgent ? [toast, ...others] : [...others, toast];
-    });
-  }, []);
+  const controls = useMemo<ToastControls>(
+    () => ({
+      show(toast) {
+        if (!toast.onOpen) return setPassing(toast);
+        setStaying((shown) => {
+          const others = shown.filter(({ urgent }) => urgent !== toast.urgent);
+          return toast.urgent ? [toast, ...others] : [...others, toast];
+        });
+      },
+      withdraw: (toast) => setStaying((shown) => shown.filter((each) => each !== toast)),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (!passing) return;
@@ -84,8 +100,8 @@ export function Toasts({ children }: { children: ReactNode }): ReactNode {
   }, [passing]);
 
   return (
-    <ToastContext value={show}>
-      {staying && <ToastBand toast={staying} onDone={() => setStaying(behind)} />}
+    <ToastContext value={controls}>
+      {staying && <ToastBand toast={staying} onDone={() => controls.withdraw(staying)} />}
       {passing && <ToastBand toast={passing} onDone={() => setPassing(null)} />}
       <SafeAreaInsetsContext value={staying ? { ...insets, top: 0 } : insets}>
         {children}
