@@ -19,11 +19,14 @@ const TABS: { route: string; label: string; icon: IconName }[] = [
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, gutter } = useTheme();
   const unread = useUnreadCount();
   return (
     <View role="navigation" style={{ backgroundColor: colors.paper, paddingBottom: insets.bottom }}>
-      <View role="tablist" style={styles.tabs}>
+      <View
+        role="tablist"
+        style={[styles.tabs, { paddingHorizontal: gutter - SPACE.narrowGutter }]}
+      >
         {TABS.map(({ route, label, icon }) => {
           const selected = state.routes[state.index]?.name === route;
           const tone = selected ? 'ink' : 'muted';
@@ -58,7 +61,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: SPACE.column,
     alignSelf: 'center',
-    paddingHorizontal: 8,
   },
   tab: { flex: 1, alignItems: 'center', paddingVertical: 9 },
 });

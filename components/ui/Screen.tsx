@@ -47,7 +47,7 @@ export function Screen({
             <View style={styles.side}>{left && <IconButton {...left} />}</View>
             <View style={styles.title}>
               {typeof title === 'string' ? (
-                <Words role="heading" numberOfLines={1}>
+                <Words role="heading" center numberOfLines={2}>
                   {title}
                 </Words>
               ) : (
