@@ -8,7 +8,7 @@ import { hazardsInForce } from '@/core/hazards/lifeCycle';
 import type { HazardMessage } from '@/core/hazards/schema';
 import { positionKey, type Position } from '@/core/places';
 import { MINUTE, startOfHour } from '@/core/time/durations';
-import type { PositionCache } from '@/device/weatherCache';
+import type { PositionCache } from '@/device/positionCache';
 
 import { useNow } from './clock';
 import { useDevice } from './device';

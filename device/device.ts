@@ -12,11 +12,11 @@ import { now, phoneTime, type PhoneTime } from './clock';
 import { nwsConnection, serverConnection } from './connections';
 import { createInbox, type Inbox } from './inbox';
 import type { NotificationPermission } from './notifier';
+import { openPositionCache, type PositionCache } from './positionCache';
 import { clearRecords, openRecords, type Records } from './records';
 import { secretStore } from './secret';
 import { createStorage, type Storage } from './storage';
 import { createSync, type Sync } from './sync';
-import { openPositionCache, type PositionCache } from './weatherCache';
 
 /** The phone's state and what works on it, with no screens. */
 export interface Device {
