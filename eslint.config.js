@@ -54,8 +54,17 @@ module.exports = defineConfig([
   expo,
   ...importDirections,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'no-restricted-properties': ['error', ...missingInHermes],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // TypeScript checks imports, and these rules parse all of node_modules to do it again.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

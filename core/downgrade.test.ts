@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { anAlert, aPlace } from '@/test/support/samples';
+import { anAlert, aPlace } from '@/dev/samples';
 
 import {
   hasChoice,

@@ -1,5 +1,5 @@
+import { MORNING } from '@/dev/samples';
 import { aForecast } from '@/test/support/forecasts';
-import { MORNING } from '@/test/support/samples';
 
 import { glanceAt } from './placeGlance';
 import { DAY } from './time/durations';

@@ -1,5 +1,5 @@
+import { MORNING } from '@/dev/samples';
 import { DENVER } from '@/test/support/forecasts';
-import { MORNING } from '@/test/support/samples';
 
 import { allowanceWords, expiryWords, offerFor, usageWords } from './planWords';
 import { tierSchema } from './tiers';

@@ -1,5 +1,5 @@
 import { CANONICAL_UNITS } from '@/core/units';
-import { anAlert, aPlace } from '@/test/support/samples';
+import { anAlert, aPlace } from '@/dev/samples';
 
 import {
   placeWarning,

@@ -1,7 +1,7 @@
 import { startOfHour } from '@/core/time/durations';
 import { CANONICAL_UNITS } from '@/core/units';
+import { MORNING } from '@/dev/samples';
 import { DENVER } from '@/test/support/forecasts';
-import { MORNING } from '@/test/support/samples';
 
 import { suggestedTerms } from './form';
 import { previewStatus, windowChart } from './preview';

@@ -1,6 +1,6 @@
+import { HOUR } from '@/core/time/durations';
 import { timeOfDay } from '@/core/time/words';
 import { addDays, instantAt, localDate, minuteOfDay } from '@/core/time/zone';
-import { HOUR } from '@/core/time/durations';
 
 /** Times are "HH:MM" in the phone's zone. Both are null when there are no quiet hours. */
 export interface QuietHours {

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, startOfHour, toIso } from '@/core/time/durations';
 import { CANONICAL_UNITS } from '@/core/units';
+import { anAlert, aPlace, MORNING } from '@/dev/samples';
 import { DENVER } from '@/test/support/forecasts';
-import { anAlert, aPlace, MORNING } from '@/test/support/samples';
 
 import {
   checkStatus,

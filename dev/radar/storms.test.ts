@@ -1,7 +1,7 @@
 import { TILE_SIZE } from '@/core/radar/sources';
 import { HOUR } from '@/core/time/durations';
+import { MORNING } from '@/dev/samples';
 import { SampleWeather } from '@/dev/weather/sampleWeather';
-import { MORNING } from '@/test/support/samples';
 
 import { spotAt } from './mercator';
 import { SampleRadar } from './sampleRadar';

@@ -6,8 +6,8 @@ import { regionAt } from '@/core/radar/regions';
 import { RADAR_SOURCES } from '@/core/radar/sources';
 import { radarRoutes } from '@/dev/radar/routes';
 import { SampleRadar } from '@/dev/radar/sampleRadar';
+import { MORNING } from '@/dev/samples';
 import { BOULDER, SampleWeather } from '@/dev/weather/sampleWeather';
-import { MORNING } from '@/test/support/samples';
 
 import { createRadarClient } from './client';
 

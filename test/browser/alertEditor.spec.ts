@@ -1,5 +1,5 @@
+import { anAlert, aPlace, MILD } from '@/dev/samples';
 import { FAULTS } from '@/dev/weather/faults';
-import { anAlert, aPlace, MILD } from '@/test/support/samples';
 
 import { button, expectOnServer, radio, threshold } from './support/alerts';
 import { expect, expectAccessible, stored, test } from './support/fixtures';

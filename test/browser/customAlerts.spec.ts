@@ -1,5 +1,5 @@
-import { anAlert, aPlace, MILD } from '@/test/support/samples';
-import type { Given } from '@/test/support/storedState';
+import { anAlert, aPlace, MILD } from '@/dev/samples';
+import type { Given } from '@/dev/storedState';
 
 import { button, expectOnServer, threshold } from './support/alerts';
 import { expect, expectAccessible, test } from './support/fixtures';

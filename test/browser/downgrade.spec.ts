@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { anAlert, aPlace, MILD } from '@/dev/samples';
 import type { Stack } from '@/dev/stack';
-import { anAlert, aPlace, MILD } from '@/test/support/samples';
 
 import { button, expectOnServer } from './support/alerts';
 import { expect, expectAccessible, stored, test } from './support/fixtures';

@@ -1,6 +1,6 @@
 import type { NotificationEvent } from '@/core/events';
 import { DAY, HOUR, toIso } from '@/core/time/durations';
-import { anAlert, aPlace, MILD, MORNING } from '@/test/support/samples';
+import { anAlert, aPlace, MILD, MORNING } from '@/dev/samples';
 
 import { button, expectOnServer } from './support/alerts';
 import { expect, expectAccessible, stored, test } from './support/fixtures';
@@ -81,7 +81,9 @@ test('a custom entry opens Home on its place, at its hour', async ({ page, open,
   const alerts = [anAlert(garden, { windowHours: 24 })];
   await open('/alerts', { tier: 'basic', places: [aPlace(), garden], alerts });
 
+  await expect(page.getByRole('alert')).toContainText('Temperature below 35 °F');
   await button(page, 'History, 1 new').click();
+  await expect(page.getByRole('alert')).toBeHidden();
   await button(page, /^New.*Garden, from 3 AM Friday/).click();
 
   await expect(page.getByLabel(/^3 AM.*hour of your alert/)).toBeInViewport();

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { HOUR } from '@/core/time/durations';
+import { anAlert, aPlace, MILD, MORNING } from '@/dev/samples';
 import { FAULTS } from '@/dev/weather/faults';
-import { anAlert, aPlace, MILD, MORNING } from '@/test/support/samples';
 
 import { expect, expectAccessible, stored, test } from './support/fixtures';
 

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { anAlert, aPlace, MILD } from '@/dev/samples';
 import { FAULTS } from '@/dev/weather/faults';
-import { anAlert, aPlace, MILD } from '@/test/support/samples';
 
 import { expect, expectAccessible, stored, test } from './support/fixtures';
 import {

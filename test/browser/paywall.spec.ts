@@ -1,4 +1,4 @@
-import { anAlert, aPlace } from '@/test/support/samples';
+import { anAlert, aPlace } from '@/dev/samples';
 
 import { button, expectOnServer, radio, threshold } from './support/alerts';
 import { expect, expectAccessible, stored, test } from './support/fixtures';

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { MINUTE } from '@/core/time/durations';
+import { aPlace } from '@/dev/samples';
 import type { Stack } from '@/dev/stack';
-import { aPlace } from '@/test/support/samples';
 
 import { expect, expectAccessible, stored, test } from './support/fixtures';
 

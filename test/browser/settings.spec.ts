@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { anAlert, aPlace, MILD } from '@/test/support/samples';
+import { anAlert, aPlace, MILD } from '@/dev/samples';
 
 import { expect, expectAccessible, stored, test } from './support/fixtures';
 

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { BackHandler, Linking, Platform } from 'react-native';
 
 import { DAY, HOUR } from '@/core/time/durations';
+import { anAlert, aPlace, MILD } from '@/dev/samples';
 import { withApp } from '@/test/support/openApp';
 import { phone } from '@/test/support/phone';
-import { anAlert, aPlace, MILD } from '@/test/support/samples';
 
 const app = withApp();
 

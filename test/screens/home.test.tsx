@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { homeCardSchema } from '@/core/preferences';
+import { anAlert, aPlace, MILD } from '@/dev/samples';
 import { withApp } from '@/test/support/openApp';
 import { phone } from '@/test/support/phone';
-import { anAlert, aPlace, MILD } from '@/test/support/samples';
 
 const app = withApp();
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));

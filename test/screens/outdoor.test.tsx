@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { DAY, HOUR } from '@/core/time/durations';
+import { MILD } from '@/dev/samples';
 import { FAULTS } from '@/dev/weather/faults';
 import { withApp } from '@/test/support/openApp';
 import { phone } from '@/test/support/phone';
-import { MILD } from '@/test/support/samples';
 
 const app = withApp();
 
@@ -55,6 +55,13 @@ test('a day offline, the cache still shows, moved on and marked stale', async ()
   expect(await screen.findByText('Now 80 of 100, a little cold')).toBeOnTheScreen();
   expect(screen.getByText('Stale')).toBeOnTheScreen();
   expect(await screen.findByText('Official alerts couldn’t be checked')).toBeOnTheScreen();
+});
+
+test('a check for official alerts that hangs is not an all-clear', async () => {
+  app.stack.weather.fail(FAULTS.hang, /alerts.*point=/);
+  await app.open('/outdoor', {});
+
+  expect(await screen.findByText('Still checking official alerts')).toBeOnTheScreen();
 });
 
 test('a place with no forecast says so, and still shows its warning', async () => {

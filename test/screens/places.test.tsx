@@ -1,17 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { anAlert, aPlace, MILD } from '@/dev/samples';
 import { withApp } from '@/test/support/openApp';
 import { phone } from '@/test/support/phone';
-import { anAlert, aPlace, MILD } from '@/test/support/samples';
 
 const app = withApp();
-
-// With Reanimated mocked, Swipeable complains of its own callbacks at each render.
-const logError = console.error;
-jest.spyOn(console, 'error').mockImplementation((...parts) => {
-  if (!String(parts[0]).includes('callbacks in the gesture are worklets')) logError(...parts);
-});
 
 const button = (name: string | RegExp) => screen.findByRole('button', { name });
 const press = async (name: string | RegExp) => fireEvent.press(await button(name));

@@ -1,4 +1,3 @@
-import { cleanupAsync } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { act, fireEvent, render, screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -7,9 +6,9 @@ import MapView, { Marker, Polygon, WMSTile } from 'react-native-maps';
 import { RadarMap } from '@/components/radar/RadarMap';
 import { ThemeProvider } from '@/components/ui/theme';
 import { HOUR, MINUTE } from '@/core/time/durations';
+import { aPlace } from '@/dev/samples';
 import { withApp } from '@/test/support/openApp';
 import { phone } from '@/test/support/phone';
-import { aPlace } from '@/test/support/samples';
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
@@ -27,11 +26,6 @@ const shownTemplates = () =>
   layers().flatMap(({ props }) => (props.opacity > 0 ? [props.urlTemplate] : []));
 
 describe('on the Radar tab', () => {
-  // Going offline first keeps the app's retries from outliving the test.
-  afterEach(async () => {
-    act(() => phone.setConnected(false));
-    await cleanupAsync();
-  });
   const app = withApp();
 
   test('Google’s map opens on the place, with its region’s newest tiles and its warning', async () => {

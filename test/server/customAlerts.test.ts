@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@/core/time/durations';
+import { DAY, MINUTE } from '@/core/time/durations';
 import type { Rehearsal } from '@/dev/rehearsal';
 import { anAlert, aPlace, MILD } from '@/dev/samples';
 import { eachWithRehearsal } from '@/test/support/rehearsal';

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
+import { storedState, type Given } from '@/dev/storedState';
 import { borrowDevice } from '@/device/device';
 import { runInForeground } from '@/device/foreground';
 
 import { withPhoneStack } from './phoneStack';
-import { storedState, type Given } from './storedState';
 
 export const eventually = (check: () => unknown) => waitFor(check, { timeout: 20_000 });
 

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { act, renderRouter } from 'expo-router/testing-library';
 
+import { storedState, type Given } from '@/dev/storedState';
+
 import { withPhoneStack } from './phoneStack';
-import { storedState, type Given } from './storedState';
 
 configure({ asyncUtilTimeout: 15_000 });
 

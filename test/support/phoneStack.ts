@@ -1,12 +1,13 @@
 import axios from 'axios';
 
 import { standInEnvironment } from '@/dev/expo';
+import { SAMPLE_PLANS } from '@/dev/localStore';
+import { MORNING } from '@/dev/samples';
 import { startStack, type Stack } from '@/dev/stack';
 import { adapters } from '@/device/adapters';
-import { SAMPLE_PLANS } from '@/dev/localStore';
+import { online } from '@/device/connections';
 
 import { phone } from './phone';
-import { MORNING } from './samples';
 
 const overHttp = axios.getAdapter('http');
 
@@ -19,6 +20,7 @@ export function withPhoneStack() {
   let offset = 0;
 
   beforeEach(async () => {
+    online.setState(true);
     offset = MORNING - Date.now();
     const now = () => Date.now() + offset;
     axios.defaults.adapter = overHttp;
@@ -40,7 +42,8 @@ export function withPhoneStack() {
     };
   });
   afterEach(async () => {
-    phone.setConnected(false);
+    // Keeps the app's retries from outliving the test.
+    online.setState(false);
     await world.stack.close();
   });
   return world;

@@ -2,9 +2,9 @@ import { createHighlighter } from '@/core/alerts/highlight';
 import type { Rule } from '@/core/alerts/types';
 import type { DayPoint, HalfDay } from '@/core/forecast/schema';
 import { CANONICAL_UNITS } from '@/core/units';
+import { MORNING } from '@/dev/samples';
 
 import { DENVER } from './forecasts';
-import { MORNING } from './samples';
 
 export const READER = { units: CANONICAL_UNITS, clock: DENVER, now: MORNING };
 

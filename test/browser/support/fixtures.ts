@@ -1,9 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
+import { storeInBrowser } from '@/dev/browser';
+import { MORNING } from '@/dev/samples';
 import { startStack, type Stack, type StackOptions } from '@/dev/stack';
-import { MORNING } from '@/test/support/samples';
-import { storedState, type Given } from '@/test/support/storedState';
+import type { Given } from '@/dev/storedState';
 
 import { WEB_ROOT } from './buildApp';
 
@@ -51,14 +52,7 @@ export const test = base.extend<Fixtures>({
         const session = await page.context().newCDPSession(page);
         await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
       }
-      await page.goto(`${stack.url}/control/counts`);
-      await page.evaluate(
-        (entries) => {
-          localStorage.clear();
-          for (const [key, value] of entries) localStorage.setItem(key, value);
-        },
-        storedState(stack, given),
-      );
+      await storeInBrowser(page, stack, given);
       await page.goto(stack.url + path);
     });
     expect(complaints, 'the console stays clean').toEqual([]);

@@ -2,9 +2,9 @@ import type { CustomAlert } from '@/core/alerts/schema';
 import type { NotificationEvent } from '@/core/events';
 import type { Place } from '@/core/places';
 import type { Preferences } from '@/core/preferences';
-import type { Stack } from '@/dev/stack';
 
 import { aPlace } from './samples';
+import type { Stack } from './stack';
 
 /** What a phone holds as the app opens. By default: Boulder, on the free tier. */
 export interface Given {
@@ -19,7 +19,7 @@ export interface Given {
 export function storedState(
   stack: Stack,
   { places = [aPlace()], alerts, preferences, events, tier }: Given,
-) {
+): [key: string, text: string][] {
   const records = {
     places,
     alerts,
