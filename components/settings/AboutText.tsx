@@ -17,6 +17,8 @@ const CREDITS: [source: string, gives: string][] = [
   ['Public Sans', 'Typeface, SIL Open Font License 1.1'],
   ['Weather Icons', 'By Erik Flowers, SIL Open Font License 1.1'],
   ['Material Icons', 'By Google, Apache License 2.0'],
+  ['Leaflet', 'The map in a browser, BSD 2-Clause License'],
+  ['vandamd/weather', 'The open-source app from which Fairbell’s look grew'],
 ];
 
 export function AboutText(): ReactNode {
