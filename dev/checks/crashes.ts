@@ -5,12 +5,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import seedrandom from 'seedrandom';
 
+import type { NotificationEvent } from '@/core/events';
 import { anAlert, anInstall, aPlace } from '@/dev/samples';
 import { startServerProcess, type ServerProcess } from '@/dev/serverProcess';
 import { SimulatedPhone } from '@/dev/simulatedPhone';
 import { startStack } from '@/dev/stack';
 import { temporaryFolder } from '@/dev/temporaryFolder';
-import type { NotificationEvent } from '@/core/events';
 
 const KILLS = 50;
 const random = seedrandom(process.env.SEED ?? 'fairbell');

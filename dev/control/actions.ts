@@ -1,5 +1,5 @@
-import { SAMPLE_PLANS, STORE_MOODS, type LocalStore } from '@/dev/localStore';
 import type { LocalPush } from '@/dev/localPush';
+import { SAMPLE_PLANS, STORE_MOODS, type LocalStore } from '@/dev/localStore';
 import type { RadarFault, SampleRadar } from '@/dev/radar/sampleRadar';
 import { SCENARIOS, type Scenario } from '@/dev/weather/climate';
 import { FAULTS } from '@/dev/weather/faults';
