@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import DataLoader from 'dataloader';
 import pMap from 'p-map';
 
@@ -20,6 +22,11 @@ export interface CustomCheck {
   runAll(): Promise<boolean>;
   /** Evaluates the alerts that were just saved, or whose quiet hours have just ended. */
   runDue(): Promise<void>;
+}
+
+/** Grids that arrive together would be read back to back, while phones wait for an answer. */
+async function* onePerTurn<Item>(items: readonly Item[]): AsyncGenerator<Item> {
+  for (const item of items) yield nextTurn(item);
 }
 
 export function createCustomCheck(context: Context, onCommit: () => void): CustomCheck {
@@ -48,7 +55,7 @@ export function createCustomCheck(context: Context, onCommit: () => void): Custo
     const committing: Promise<unknown>[] = [];
     const failures: unknown[] = [];
     await pMap(
-      store.checks.describe(cells),
+      onePerTurn(store.checks.describe(cells)),
       async (known) => {
         const weather = stopping.aborted ? null : await fetch(known);
         if (stopping.aborted) return;

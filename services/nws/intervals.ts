@@ -1,4 +1,3 @@
-import memoize from 'memoize';
 import QuickLru from 'quick-lru';
 import { parse } from 'tinyduration';
 
@@ -31,8 +30,12 @@ function parseInterval(validTime: string): HourSpan | null {
   }
 }
 
-/**
- * Reads "2024-05-21T13:00:00+00:00/P1DT2H". Null if it is not such an interval.
- * Remembered, since every layer of every cell draws on the same few thousand.
- */
-export const readInterval = memoize(parseInterval, { cache: new QuickLru({ maxSize: 10_000 }) });
+// Every layer of every cell draws on the same few thousand intervals.
+const alreadyRead = new QuickLru<string, HourSpan | null>({ maxSize: 10_000 });
+
+/** Reads "2024-05-21T13:00:00+00:00/P1DT2H". Null if it is not such an interval. */
+export function readInterval(validTime: string): HourSpan | null {
+  let span = alreadyRead.get(validTime);
+  if (span === undefined) alreadyRead.set(validTime, (span = parseInterval(validTime)));
+  return span;
+}
