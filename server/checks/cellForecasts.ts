@@ -16,6 +16,8 @@ const CACHE_LIFE = 6 * HOUR;
 export interface CellWeather {
   cell: string;
   forecast: CellForecast;
+  /** Never in the future, or every real forecast would look overtaken. */
+  issuedAt: number;
   fetchedAt: number;
   /** Just fetched, under a day old and the newest seen: only then can it re-arm an alert. */
   current: boolean;
@@ -23,29 +25,24 @@ export interface CellWeather {
 
 export interface CellForecasts {
   /** Asks the source, and falls back on the cache. Null if neither has anything usable. */
-  fetch(known: KnownCell): Promise<CellWeather | null>;
+  fetch(cell: string): Promise<CellWeather | null>;
   /** The same, but a forecast fetched moments ago will do. */
-  recent(known: KnownCell): Promise<CellWeather | null>;
+  recent(cell: string): Promise<CellWeather | null>;
   dropExpired(): void;
 }
 
-/** A forecast dated in the future must not make every real one look overtaken. */
-export function issueTime({ forecast, fetchedAt }: CellWeather): number {
-  return Math.min(forecast.issuedAt, fetchedAt);
-}
-
 export function createCellForecasts({ store, weather, now, timing }: Context): CellForecasts {
-  const cache = new Map<string, CellWeather>();
+  const cache = new Map<string, CellWeather & KnownCell>();
   const limit = pLimit(FORECASTS_AT_ONCE);
 
-  async function fetchNewest(known: KnownCell): Promise<CellForecast | null> {
-    const { cell, issuedAt } = known;
+  async function fetchNewest(
+    cell: string,
+    { near, issuedAt }: KnownCell,
+  ): Promise<CellForecast | null> {
     try {
-      const forecast = await limit(() => weather.gridSeries(cell, known, now()));
+      const forecast = await limit(() => weather.gridSeries(cell, near, now()));
       const isEmpty = Object.values(forecast.series).every(({ values }) => values.length === 0);
-      const held = cache.get(cell);
-      const isOvertaken = forecast.issuedAt < (held ? issueTime(held) : issuedAt);
-      return isEmpty || isOvertaken ? null : forecast;
+      return isEmpty || forecast.issuedAt < issuedAt ? null : forecast;
     } catch (error) {
       if (failureKind(error) === 'noForecast') store.places.doubt(cell);
       return null;
@@ -54,30 +51,32 @@ export function createCellForecasts({ store, weather, now, timing }: Context): C
 
   // Callers that ask for a cell at the same time share one request.
   const fetch = pMemoize(
-    async (known: KnownCell): Promise<CellWeather | null> => {
-      const { cell } = known;
-      const forecast = await fetchNewest(known);
+    async (cell: string): Promise<CellWeather | null> => {
+      const held = cache.get(cell);
+      const known = held ?? store.checks.describe(cell);
+      const forecast = known && (await fetchNewest(cell, known));
       if (forecast) {
         const fresh = {
           cell,
+          near: known.near,
           forecast,
+          issuedAt: Math.min(forecast.issuedAt, now()),
           fetchedAt: now(),
           current: !isStale(forecast.issuedAt, now()),
         };
         cache.set(cell, fresh);
         return fresh;
       }
-      const held = cache.get(cell);
       return held && now() - held.fetchedAt <= CACHE_LIFE ? { ...held, current: false } : null;
     },
-    { cache: false, cacheKey: ([{ cell }]) => cell },
+    { cache: false },
   );
 
   return {
     fetch,
-    async recent(known) {
-      const held = cache.get(known.cell);
-      return held && now() - held.fetchedAt < timing.retryMs ? held : fetch(known);
+    async recent(cell) {
+      const held = cache.get(cell);
+      return held && now() - held.fetchedAt < timing.retryMs ? held : fetch(cell);
     },
     dropExpired() {
       for (const [cell, { fetchedAt }] of cache)

@@ -55,11 +55,11 @@ export function createCustomCheck(context: Context, onCommit: () => void): Custo
     const committing: Promise<unknown>[] = [];
     const failures: unknown[] = [];
     await pMap(
-      onePerTurn(store.checks.describe(cells)),
-      async (known) => {
-        const weather = stopping.aborted ? null : await fetch(known);
+      onePerTurn(cells),
+      async (cell) => {
+        const weather = stopping.aborted ? null : await fetch(cell);
         if (stopping.aborted) return;
-        const commit = commits.load(() => write(known.cell, weather));
+        const commit = commits.load(() => write(cell, weather));
         committing.push(commit.catch((error: unknown) => failures.push(error)));
       },
       { concurrency: FORECASTS_AT_ONCE, stopOnError: false },

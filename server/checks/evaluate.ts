@@ -8,7 +8,7 @@ import type { Series } from '@/core/forecast/fields';
 import type { Store } from '@/server/store';
 import type { Watch } from '@/server/store/alerts';
 
-import { issueTime, type CellWeather } from './cellForecasts';
+import type { CellWeather } from './cellForecasts';
 
 function trigger(store: Store, watch: Watch, series: Series, now: number): void {
   const alert = store.alerts.details(watch);
@@ -56,7 +56,7 @@ export function applyFinding(
 
 export function recordCheck(store: Store, weather: CellWeather): void {
   store.checks.recordCell(weather.cell, {
-    issuedAt: issueTime(weather),
+    issuedAt: weather.issuedAt,
     checkedAt: weather.fetchedAt,
   });
 }

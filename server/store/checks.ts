@@ -10,9 +10,10 @@ export interface CellCheck {
   checkedAt: number;
 }
 
-/** A cell, with the position of any place in it and the date of its newest forecast so far. */
-export interface KnownCell extends Position {
-  cell: string;
+export interface KnownCell {
+  /** Any place in it. */
+  near: Position;
+  /** Of its newest forecast so far, or 0. */
   issuedAt: number;
 }
 
@@ -20,7 +21,8 @@ export interface CheckTable {
   lastSuccess(name: CheckName): number | null;
   recordSuccess(name: CheckName, now: number): void;
   ofCell(cell: string): CellCheck | undefined;
-  describe(cells: readonly string[]): KnownCell[];
+  /** Undefined once no place is in the cell. */
+  describe(cell: string): KnownCell | undefined;
   recordCell(cell: string, check: CellCheck): void;
   pruneCells(before: number): void;
 }
@@ -33,10 +35,11 @@ export function checkTable(db: Database): CheckTable {
   const ofCell = db.prepare<[string], CellCheck>(
     'SELECT issuedAt, checkedAt FROM cells WHERE cell = ?',
   );
-  const describe = db.prepare<[string], KnownCell>(`
-    SELECT value AS cell, lat, lon, coalesce(issuedAt, 0) AS issuedAt FROM json_each(?)
-    JOIN places ON pk = (SELECT pk FROM places WHERE cell = value LIMIT 1)
-    LEFT JOIN cells ON cells.cell = value`);
+  const describe = db
+    .prepare<[string], [lat: number, lon: number, issuedAt: number | null]>(
+      'SELECT lat, lon, issuedAt FROM places LEFT JOIN cells USING (cell) WHERE cell = ?',
+    )
+    .raw();
   const recordCell = db.prepare(`
     INSERT INTO cells VALUES (?, ?, ?)
     ON CONFLICT DO UPDATE SET issuedAt = excluded.issuedAt, checkedAt = excluded.checkedAt`);
@@ -45,7 +48,10 @@ export function checkTable(db: Database): CheckTable {
     lastSuccess: (name) => lastSuccess.get(name) ?? null,
     recordSuccess: (name, now) => recordSuccess.run(name, now),
     ofCell: (cell) => ofCell.get(cell),
-    describe: (cells) => describe.all(JSON.stringify(cells)),
+    describe(cell) {
+      const row = describe.get(cell);
+      return row && { near: { lat: row[0], lon: row[1] }, issuedAt: row[2] ?? 0 };
+    },
     recordCell: (cell, { issuedAt, checkedAt }) => recordCell.run(cell, issuedAt, checkedAt),
     pruneCells: (before) => pruneCells.run(before),
   };
