@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { failureKind, type FailureKind } from '@/core/failure';
 import { composeForecast } from '@/core/forecast/compose';
-import type { Forecast } from '@/core/forecast/schema';
+import type { Forecast, ForecastCache } from '@/core/forecast/schema';
 import { hazardsInForce } from '@/core/hazards/lifeCycle';
 import type { HazardMessage } from '@/core/hazards/schema';
 import { positionKey, type Position } from '@/core/places';
@@ -41,10 +41,21 @@ export interface ForecastState {
   failure: FailureKind | null;
 }
 
+// Every row of a list asks for its place's forecast, and they can share one.
+const composed = new WeakMap<ForecastCache, { hour: number; forecast: Forecast | null }>();
+
+function sharedForecast(cache: ForecastCache, hour: number): Forecast | null {
+  const held = composed.get(cache);
+  if (held?.hour === hour) return held.forecast;
+  const forecast = composeForecast(cache, hour);
+  composed.set(cache, { hour, forecast });
+  return forecast;
+}
+
 export function useForecast(position: Position): ForecastState {
   const { data, error } = useCached('forecast', useDevice().forecasts, position);
   const hour = startOfHour(useNow());
-  const forecast = useMemo(() => (data ? composeForecast(data, hour) : null), [data, hour]);
+  const forecast = data ? sharedForecast(data, hour) : null;
   return { forecast, failure: error && failureKind(error) };
 }
 
