@@ -21,7 +21,7 @@ const LONGEST_BACKOFF = 10 * SECOND;
 const LARGEST_BODY_BYTES = 64 * 1024 * 1024;
 
 /** An HTML error page or cut-off JSON stays a string, even with a 200. */
-export function isJsonSuccess({ status, data }: AxiosResponse): boolean {
+function isJsonSuccess({ status, data }: AxiosResponse): boolean {
   return status >= 200 && status < 300 && typeof data === 'object' && data !== null;
 }
 

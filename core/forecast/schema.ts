@@ -4,7 +4,7 @@ import { pointSchema } from '@/core/places';
 
 const reading = z.number().nullable();
 
-export const phenomenonSchema = z.object({
+const phenomenonSchema = z.object({
   kind: z.enum([
     'thunder',
     'rain',
@@ -28,7 +28,7 @@ const skySchema = z.object({
 });
 export type Sky = z.infer<typeof skySchema>;
 
-export const hourPointSchema = skySchema.extend({
+const hourPointSchema = skySchema.extend({
   time: z.number(),
   tempF: reading,
   windMph: reading,

@@ -26,7 +26,7 @@ export type OfficialAlert = z.infer<typeof officialAlertSchema>;
 export const DAMAGE_THREATS = ['none', 'considerable', 'destructive', 'catastrophic'] as const;
 
 /** One message about a hazard. A warning is issued, updated and ended in several. */
-export const hazardMessageSchema = officialAlertSchema.extend({
+const hazardMessageSchema = officialAlertSchema.extend({
   /** The same for every message about one hazard. */
   hazardKey: z.string(),
   /** Earlier messages of the same hazard, where only they can identify it. */
