@@ -53,7 +53,7 @@ runCommand(async () => {
     await screenshot(browser, stack, '/', 'light'),
     await screenshot(browser, stack, '/alerts', 'dark'),
   ];
-  stack.weather.issueWarning();
+  stack.weather.issueWarning(town);
   images.push(await screenshot(browser, stack, '/radar', 'light'));
 
   const sheet = await browser.newPage({ deviceScaleFactor: 1.25 });
