@@ -2,7 +2,7 @@ const [expoIgnored, ...otherIgnored] = require('jest-expo/jest-preset').transfor
 
 // These ship only as ES modules or as font files, so Jest has to transform them.
 const untranspiled =
-  'weathericons|p-limit|p-map|quick-lru|p-memoize|p-timeout|yocto-queue|mimic-function';
+  'weathericons|p-limit|p-map|quick-lru|p-memoize|p-retry|is-network-error|p-timeout|yocto-queue|mimic-function';
 
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

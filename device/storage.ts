@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
+import pRetry from 'p-retry';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const PREFIX = 'fairbell.';
 /** Records under this name can be fetched again, so they give way when storage is full. */
 export const CACHE = 'cache.';
+
+/** A busy database is no reason to take a record for unreadable. */
+const READ_RETRIES = { retries: 3, minTimeout: 50 };
 
 export type Observable<Value> = Pick<StoreApi<Value>, 'getState' | 'getInitialState' | 'subscribe'>;
 
@@ -57,7 +61,7 @@ export function createStorage(): Storage {
     const key = PREFIX + spec.name;
     const isCache = spec.name.startsWith(CACHE);
     let unreadable = false;
-    const initial = await AsyncStorage.getItem(key)
+    const initial = await pRetry(() => AsyncStorage.getItem(key), READ_RETRIES)
       .then((text) => (text === null ? spec.fallback : decode(text, spec)))
       .catch(() => {
         unreadable = true;
@@ -92,7 +96,6 @@ export function createStorage(): Storage {
         failing.setState(unwritten.size > 0);
       });
 
-    if (unreadable) await save();
     return {
       ...store,
       set(value) {
