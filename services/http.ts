@@ -1,5 +1,6 @@
-import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
+import axios, { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
+import pTimeout from 'p-timeout';
 
 import { SECOND } from '@/core/time/durations';
 
@@ -18,6 +19,8 @@ export interface HttpSettings {
 
 /** A Retry-After of an hour must not hold a check up for that long. */
 const LONGEST_BACKOFF = 10 * SECOND;
+/** In Node, axios times out only on silence, which a body that trickles in never reaches. */
+const TIMEOUTS_PER_BODY = 3;
 const LARGEST_BODY_BYTES = 64 * 1024 * 1024;
 
 /** An HTML error page or cut-off JSON stays a string, even with a 200. */
@@ -38,7 +41,13 @@ export function createHttp(
   }: HttpSettings,
   isUsable: (response: AxiosResponse) => boolean = isJsonSuccess,
 ): AxiosInstance {
+  const send = axios.getAdapter(axios.defaults.adapter);
   const http = axios.create({
+    adapter: (config) =>
+      pTimeout(send(config), {
+        milliseconds: TIMEOUTS_PER_BODY * timeoutMs,
+        fallback: () => Promise.reject(new AxiosError('Too slow', AxiosError.ETIMEDOUT, config)),
+      }),
     baseURL: baseUrl,
     timeout: timeoutMs,
     headers: userAgent ? { 'User-Agent': userAgent } : {},
