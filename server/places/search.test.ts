@@ -45,6 +45,7 @@ const listFor = async (q: string) =>
 test.each([
   ['boulder co', 'Boulder, Colorado'],
   ['bould', 'Boulder, Colorado'],
+  ['main st, boulder, co', 'Boulder, Colorado'],
   ['boulder mt', 'Boulder, Montana'],
   ['Boulder, Colo., USA', 'Boulder, Colorado'],
   ['80302', 'Boulder, Colorado 80302'],

@@ -38,8 +38,9 @@ function lookUp(index: PlaceIndex, query: Query): FoundPlace[] {
   if (query.kind === 'coordinates') return [spotAt(index, query.position)];
   const zipCodes = query.zip ? index.zipCodes(query.zip, MOST_RESULTS) : [];
   if (zipCodes.length > 0) return zipCodes.map(asFound);
-  const find = query.kind === 'address' ? townsAtEnd : rankTowns;
-  return find(index, query.town).slice(0, MOST_RESULTS).map(asFound);
+  const named = query.kind === 'town' ? rankTowns(index, query.town) : [];
+  const towns = named.length > 0 ? named : townsAtEnd(index, query.town);
+  return towns.slice(0, MOST_RESULTS).map(asFound);
 }
 
 export interface PlaceFinder {
