@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import DataLoader from 'dataloader';
 import pMap from 'p-map';
 
 import type { Context } from '@/server/context';
+import { sharedCommits } from '@/server/store/sharedCommits';
 
 import {
   createCellForecasts,
@@ -12,10 +12,6 @@ import {
   type CellWeather,
 } from './cellForecasts';
 import { bookNextLooks, evaluateCell } from './evaluate';
-
-/** A commit waits for the disk, so cells that arrive close together share one. */
-export const CELLS_PER_COMMIT = 500;
-const COMMIT_DELAY_MS = 25;
 
 export interface CustomCheck {
   /** Evaluates every active alert. False if there were cells and none could be fetched. */
@@ -32,19 +28,7 @@ async function* onePerTurn<Item>(items: readonly Item[]): AsyncGenerator<Item> {
 export function createCustomCheck(context: Context, onCommit: () => void): CustomCheck {
   const { store, now, timing, log, stopping } = context;
   const forecasts = createCellForecasts(context);
-
-  const commits = new DataLoader<() => void, void>(
-    async (writes) => {
-      const results = store.transact(() => writes.map((write) => write()));
-      onCommit();
-      return results;
-    },
-    {
-      cache: false,
-      maxBatchSize: CELLS_PER_COMMIT,
-      batchScheduleFn: (flush) => setTimeout(flush, COMMIT_DELAY_MS),
-    },
-  );
+  const commit = sharedCommits(store, onCommit);
 
   /** Fetches a few cells at a time, and commits each without waiting for the others. */
   async function forEachCell(
@@ -59,8 +43,8 @@ export function createCustomCheck(context: Context, onCommit: () => void): Custo
       async (cell) => {
         const weather = stopping.aborted ? null : await fetch(cell);
         if (stopping.aborted) return;
-        const commit = commits.load(() => write(cell, weather));
-        committing.push(commit.catch((error: unknown) => failures.push(error)));
+        const committed = commit(() => write(cell, weather));
+        committing.push(committed.catch((error: unknown) => failures.push(error)));
       },
       { concurrency: FORECASTS_AT_ONCE, stopOnError: false },
     ).finally(() => Promise.all(committing));

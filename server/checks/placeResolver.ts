@@ -31,6 +31,7 @@ export function createPlaceResolver({
   weather,
   now,
   timing,
+  log,
   stopping,
 }: Context): (places: readonly number[]) => Promise<void> {
   const limit = pLimit(LOOKUPS_AT_ONCE);
@@ -43,6 +44,7 @@ export function createPlaceResolver({
     const asked = store.places.find(pk);
     if (!asked || asked.resolveAt > now() || stopping.aborted) return;
     const answer = await lookUp(asked).catch(failureKind);
+    if (answer === 'sourceDown') log.warn({ failure: answer }, 'Could not look up a place');
     store.transact(() => {
       const place = store.places.find(pk);
       // It may have been deleted or moved while the request was out.

@@ -23,7 +23,8 @@ export function historyPage(
     locationId: row.locationId,
     hour: toIso(row.hour),
     official: row.officialJson === null ? null : JSON.parse(row.officialJson),
-    byPush: Boolean(row.pushed || (push && row.pushToken && row.deliverAt !== null)),
+    // Once a push has failed, an open app had better not wait for it.
+    byPush: Boolean(row.pushed || (push && row.pushToken && row.deliverAt && !row.attempts)),
     outdated: relevance(row) === 'over',
   }));
   return {

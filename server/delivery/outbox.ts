@@ -1,64 +1,54 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import pMemoize from 'p-memoize';
 
-import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
-
-import { isQuiet, nextQuietEnd } from '@/core/alerts/quietHours';
-import { SECOND, toIso } from '@/core/time/durations';
 import type { Context } from '@/server/context';
 import type { EventRow } from '@/server/store/events';
+import { sharedCommits } from '@/server/store/sharedCommits';
 
+import { attemptPush } from './attempt';
 import type { Relevance } from './relevance';
 
 const PUSHES_AT_ONCE = 50;
 
 /** Returns a function that sends what is due, official alerts first, until nothing is. */
-export function createOutbox(
-  { store, push, now, timing, log, stopping }: Context,
-  relevance: Relevance,
-): () => Promise<void> {
-  async function attempt(event: EventRow): Promise<EventRow> {
-    const wait = (deliverAt: number | null): EventRow => ({ ...event, deliverAt });
-    const standing = relevance(event);
-    if (!push || standing === 'over') return wait(null);
-    if (standing === 'unsure') return wait(now() + timing.retryMs);
-    // A retry must not ring in the quiet hours that its first try came before.
-    if (isQuiet(event, now(), event.phoneZone))
-      return wait(nextQuietEnd(event, now(), event.phoneZone));
+export function createOutbox(context: Context, relevance: Relevance): () => Promise<void> {
+  const { store, now, stopping } = context;
+  const underWay = new Map<number, Promise<void>>();
+  const commit = sharedCommits(store, startDue);
 
-    const { id: eventId, installId, title, body, kind, pushToken: token, platform } = event;
-    try {
-      const sending = push.send(installId, title, body, {
-        eventId,
-        kind,
-        token,
-        platform,
-        expiresAt: toIso(event.usefulUntil),
-      });
-      await pTimeout(Promise.resolve(sending), { milliseconds: timing.adapterTimeoutMs });
-      return { ...wait(null), pushed: token === null ? 0 : 1 };
-    } catch {
-      const backoff = Math.min(SECOND * 2 ** event.attempts, timing.retryMs);
-      return { ...wait(now() + backoff), attempts: event.attempts + 1 };
+  function deliver(event: EventRow): void {
+    const saveLate = (delivered: EventRow): Promise<void> =>
+      commit(() => store.events.saveDelivery(delivered));
+    const delivery = attemptPush(context, relevance, event, saveLate).then((tried) =>
+      commit(() => {
+        store.events.saveDelivery(tried);
+        underWay.delete(event.pk);
+      }),
+    );
+    underWay.set(event.pk, delivery);
+    delivery.catch(() => underWay.delete(event.pk));
+  }
+
+  /** Each push that ends makes room for the next, so a slow one holds up no other. */
+  function startDue(): void {
+    for (const kind of ['official', 'custom'] as const) {
+      if (stopping.aborted || underWay.size === PUSHES_AT_ONCE) return;
+      store.events
+        .due(kind, now(), PUSHES_AT_ONCE)
+        .filter(({ pk }) => !underWay.has(pk))
+        .slice(0, PUSHES_AT_ONCE - underWay.size)
+        .forEach(deliver);
     }
   }
 
-  async function drain(): Promise<void> {
-    while (!stopping.aborted) {
-      const official = store.events.due('official', now(), PUSHES_AT_ONCE);
-      const due = official.length ? official : store.events.due('custom', now(), PUSHES_AT_ONCE);
-      if (due.length === 0) return;
+  const emptied = pMemoize(
+    async (): Promise<void> => {
+      while (underWay.size) await Promise.all(underWay.values());
+    },
+    { cache: false },
+  );
 
-      const tried = await Promise.all(due.map(attempt));
-      store.transact(() => tried.forEach(store.events.saveDelivery));
-      const failed = tried.filter(
-        ({ attempts }, index) => attempts !== due[index]?.attempts,
-      ).length;
-      if (failed) log.warn({ failed }, 'The push adapter failed; the pushes will be retried');
-      await nextTurn();
-    }
-  }
-
-  const oneAtATime = pLimit(1);
-  return () => oneAtATime(drain);
+  return async () => {
+    startDue();
+    if (underWay.size) await emptied();
+  };
 }

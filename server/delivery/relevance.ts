@@ -19,8 +19,11 @@ export function createRelevance({ store, now }: Context, official: OfficialCheck
     const feed = official.feed();
     const places = store.recipients.watchedBy(install);
     if (feed && places.some((place) => isInForceAt(feed, hazardKey, place, time))) return 'live';
-    if (!places.some(({ id }) => id === locationId)) return 'over';
+    const place = places.find(({ id }) => id === locationId);
+    if (!place) return 'over';
     if (!feed) return 'live';
+    // It has moved, and may turn out to be in the same zones.
+    if (place.zones.length === 0) return 'unsure';
     return unlistedAt === null || time - unlistedAt >= ABSENCE_LIMIT ? 'over' : 'unsure';
   };
 }

@@ -25,8 +25,8 @@ export function storeInstall(
     });
   }
 
-  const install =
-    held && isRepeat ? held.pk : store.installs.save(caller.id, caller.secretHash, after, now);
+  // A repeat is saved too, to take back a push token that another install has claimed.
+  const install = store.installs.save(caller.id, caller.secretHash, after, now);
   store.installs.subscribe(install, subscription);
   if (isRepeat && subscription.tier === held?.tier) return;
   arrangeInstall(store, { install, before, after, tier: subscription.tier, now });

@@ -39,8 +39,10 @@ export async function subscriptionFor(
     const wait =
       endedAt !== null && now() - endedAt < GRACE ? Math.min(HOUR, timing.evaluateMs) : DAY;
     return { tier: 'free', tierExpiresAt: endedAt, verifyAt: now() + wait };
-  } catch {
-    log.warn({}, 'The billing adapter did not answer');
+  } catch (error) {
+    // The adapter's own error may quote the receipt.
+    const failure = error instanceof z.ZodError ? z.prettifyError(error) : 'no answer';
+    log.warn({ failure }, 'The billing adapter failed');
     const lapsed = held.tierExpiresAt !== null && now() >= held.tierExpiresAt + GRACE;
     return {
       tier: lapsed ? 'free' : held.tier,

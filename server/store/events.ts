@@ -46,7 +46,7 @@ export interface EventTable {
   /** Newest first. A cursor that is not one of the install's event ids is ignored. */
   page(install: number, cursors: EventCursors, limit: number): EventRow[];
   due(kind: NewEvent['kind'], now: number, limit: number): EventRow[];
-  /** Stores how its delivery stands. A null `deliverAt` takes it out of the outbox. */
+  /** Stores how its delivery stands. A null `deliverAt` takes it out of the outbox for good. */
   saveDelivery(event: EventRow): void;
   prune(before: number): void;
 }
@@ -76,9 +76,9 @@ export function eventTable(db: Database): EventTable {
     WHERE events.install = ? AND events.pk > ? AND events.pk < ? ORDER BY events.pk DESC LIMIT ?`);
   const due = db.prepare<[string, number, number], EventRow>(`${select}
     WHERE kind = ? AND deliverAt <= ? ORDER BY deliverAt LIMIT ?`);
-  const saveDelivery = db.prepare(
-    'UPDATE events SET deliverAt = ?, attempts = ?, pushed = ? WHERE pk = ? AND id = ?',
-  );
+  const saveDelivery = db.prepare(`
+    UPDATE events SET deliverAt = ?, attempts = ?, pushed = ?
+    WHERE pk = ? AND id = ? AND deliverAt IS NOT NULL`);
   // Events are in time order, so this reads only those that it deletes.
   const prune = db.prepare(`
     DELETE FROM events WHERE pk < coalesce(

@@ -198,6 +198,11 @@ test('a push token belongs to the last install that sent it', async () => {
     (await old.history()).events[0].byPush,
     (await current.history()).events[0].byPush,
   ]).toEqual([false, true]);
+
+  await old.save({ revision: old.state.revision });
+  world.weather.issueWarning(home, { number: 99 });
+  await world.runChecks();
+  expect(world.push.sent.findLast(({ token }) => token)?.installId).toBe(old.id);
 });
 
 test('a deleted install is gone, and gets nothing more', async () => {
@@ -222,7 +227,7 @@ test('logs hold no secret, install id or position, even when everything fails', 
     world.checkAfter(MINUTE),
   ]);
 
-  expect(log).toContain('The push adapter failed');
+  expect(log).toContain('A push will be retried');
   for (const secret of [phone.id, phone.secret, '40.015', '105.27'])
     expect(log).not.toContain(secret);
 });
