@@ -1,7 +1,7 @@
 import { valueAt, type Series } from '@/core/forecast/fields';
 import { HOUR, startOfHour } from '@/core/time/durations';
 
-import { inWindow, type Finding } from './match';
+import { findingFor, inWindow, type Finding } from './match';
 import type { AlertState, CustomAlert } from './schema';
 import type { Rule } from './types';
 
@@ -28,6 +28,21 @@ export function hasLostHours(
   const first = Math.max(announced.start, startOfHour(now));
   for (let time = first; time < announced.end && inWindow(rule, time, now); time += HOUR) {
     if (valueAt(series, time) === null) return true;
+  }
+  return false;
+}
+
+const nextWholeHour = (time: number): number => Math.ceil(time / HOUR) * HOUR;
+
+/** A window stays clear for a whole hour at least, so a shorter gap between checks hides none. */
+export function missedAnHour(previousCheckAt: number, now: number): boolean {
+  return nextWholeHour(previousCheckAt) + HOUR <= now;
+}
+
+/** Whether a check in any whole hour since then would have found this forecast's window clear. */
+export function wasClearSince(rule: Rule, series: Series, since: number, now: number): boolean {
+  for (let hour = nextWholeHour(since); hour + HOUR <= now; hour += HOUR) {
+    if (findingFor(rule, series, hour + HOUR / 2) === 'clear') return true;
   }
   return false;
 }

@@ -18,7 +18,9 @@ export interface CellWeather {
   forecast: CellForecast;
   /** Never in the future, or every real forecast would look overtaken. */
   issuedAt: number;
-  fetchedAt: number;
+  checkedAt: number;
+  /** When the cell last had a current forecast before that, or 0. */
+  previousCheckAt: number;
   /** Just fetched, under a day old and the newest seen: only then can it re-arm an alert. */
   current: boolean;
 }
@@ -61,13 +63,14 @@ export function createCellForecasts({ store, weather, now, timing }: Context): C
           near: known.near,
           forecast,
           issuedAt: Math.min(forecast.issuedAt, now()),
-          fetchedAt: now(),
+          checkedAt: now(),
+          previousCheckAt: held?.current === false ? held.previousCheckAt : known.checkedAt,
           current: !isStale(forecast.issuedAt, now()),
         };
         cache.set(cell, fresh);
         return fresh;
       }
-      return held && now() - held.fetchedAt <= CACHE_LIFE ? { ...held, current: false } : null;
+      return held && now() - held.checkedAt <= CACHE_LIFE ? { ...held, current: false } : null;
     },
     { cache: false },
   );
@@ -76,11 +79,11 @@ export function createCellForecasts({ store, weather, now, timing }: Context): C
     fetch,
     async recent(cell) {
       const held = cache.get(cell);
-      return held && now() - held.fetchedAt < timing.retryMs ? held : fetch(cell);
+      return held && now() - held.checkedAt < timing.retryMs ? held : fetch(cell);
     },
     dropExpired() {
-      for (const [cell, { fetchedAt }] of cache)
-        if (now() - fetchedAt > CACHE_LIFE) cache.delete(cell);
+      for (const [cell, { checkedAt }] of cache)
+        if (now() - checkedAt > CACHE_LIFE) cache.delete(cell);
     },
   };
 }

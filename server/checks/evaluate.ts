@@ -1,7 +1,7 @@
 import { findingFor, type Finding } from '@/core/alerts/match';
 import { crossingFor } from '@/core/alerts/outlook';
 import { isQuiet, nextQuietEnd } from '@/core/alerts/quietHours';
-import { changeFor, hasLostHours } from '@/core/alerts/states';
+import { changeFor, hasLostHours, missedAnHour, wasClearSince } from '@/core/alerts/states';
 import { ALERT_KINDS } from '@/core/alerts/types';
 import { alertTitle, pushBody } from '@/core/alerts/words';
 import type { Series } from '@/core/forecast/fields';
@@ -32,10 +32,23 @@ function trigger(store: Store, watch: Watch, series: Series, now: number): void 
   store.alerts.trigger(watch, event, now);
 }
 
-function rearm(store: Store, watch: Watch, series: Series, now: number): void {
+function announcedBy(store: Store, watch: Watch): { start: number; end: number } | undefined {
   const { event } = store.alerts.details(watch);
-  const announced = event === null ? undefined : store.events.announced(event);
+  return event === null ? undefined : store.events.announced(event);
+}
+
+function rearm(store: Store, watch: Watch, series: Series, now: number): void {
+  const announced = announcedBy(store, watch);
   if (!announced || !hasLostHours(watch, announced, series, now)) store.alerts.rearm(watch);
+}
+
+/** An outage may have taken the very checks that would have re-armed it for the next spell. */
+function catchUp(store: Store, watch: Watch, weather: CellWeather, now: number): void {
+  const series = seriesFor(watch, weather);
+  const since = Math.max(weather.previousCheckAt, announcedBy(store, watch)?.end ?? now);
+  if (!wasClearSince(watch, series, since, now)) return;
+  store.alerts.rearm(watch);
+  trigger(store, watch, series, now);
 }
 
 export function seriesFor(watch: Watch, { forecast }: CellWeather): Series {
@@ -52,13 +65,9 @@ export function applyFinding(
   const change = changeFor(watch.state, finding, weather.current);
   if (change === 'trigger') trigger(store, watch, seriesFor(watch, weather), now);
   if (change === 'rearm') rearm(store, watch, seriesFor(watch, weather), now);
-}
-
-export function recordCheck(store: Store, weather: CellWeather): void {
-  store.checks.recordCell(weather.cell, {
-    issuedAt: weather.issuedAt,
-    checkedAt: weather.fetchedAt,
-  });
+  const stillMatches = watch.state === 'triggered' && finding === 'match';
+  if (stillMatches && weather.current && missedAnHour(weather.previousCheckAt, now))
+    catchUp(store, watch, weather, now);
 }
 
 /**
@@ -69,7 +78,7 @@ export function evaluateCell(store: Store, weather: CellWeather, now: number): v
   for (const watch of store.alerts.watchesIn(weather.cell)) {
     applyFinding(store, watch, findingFor(watch, seriesFor(watch, weather), now), weather, now);
   }
-  recordCheck(store, weather);
+  store.checks.recordCell(weather.cell, weather);
 }
 
 /** Books the next look between checks for the cell's alerts that have just had theirs. */

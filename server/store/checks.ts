@@ -10,11 +10,10 @@ export interface CellCheck {
   checkedAt: number;
 }
 
-export interface KnownCell {
+/** Its times are 0 before its first check. */
+export interface KnownCell extends CellCheck {
   /** Any place in it. */
   near: Position;
-  /** Of its newest forecast so far, or 0. */
-  issuedAt: number;
 }
 
 export interface CheckTable {
@@ -36,8 +35,11 @@ export function checkTable(db: Database): CheckTable {
     'SELECT issuedAt, checkedAt FROM cells WHERE cell = ?',
   );
   const describe = db
-    .prepare<[string], [lat: number, lon: number, issuedAt: number | null]>(
-      'SELECT lat, lon, issuedAt FROM places LEFT JOIN cells USING (cell) WHERE cell = ?',
+    .prepare<
+      [string],
+      [lat: number, lon: number, issuedAt: number | null, checkedAt: number | null]
+    >(
+      'SELECT lat, lon, issuedAt, checkedAt FROM places LEFT JOIN cells USING (cell) WHERE cell = ?',
     )
     .raw();
   const recordCell = db.prepare(`
@@ -50,7 +52,9 @@ export function checkTable(db: Database): CheckTable {
     ofCell: (cell) => ofCell.get(cell),
     describe(cell) {
       const row = describe.get(cell);
-      return row && { near: { lat: row[0], lon: row[1] }, issuedAt: row[2] ?? 0 };
+      if (!row) return undefined;
+      const [lat, lon, issuedAt, checkedAt] = row;
+      return { near: { lat, lon }, issuedAt: issuedAt ?? 0, checkedAt: checkedAt ?? 0 };
     },
     recordCell: (cell, { issuedAt, checkedAt }) => recordCell.run(cell, issuedAt, checkedAt),
     pruneCells: (before) => pruneCells.run(before),

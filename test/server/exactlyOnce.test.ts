@@ -45,25 +45,36 @@ class Expected {
   forecast = new Map();
   cache = null;
   told = [false, false, false];
+  toldUntil = [0, 0, 0];
 
   check(alerts, now) {
     const watched = alerts.map((alert, index) => alert.enabled && index < this.limit);
+    const blindFrom = Math.ceil((this.cache?.at ?? now) / HOUR) * HOUR;
     if (!this.outage && watched.includes(true)) this.cache = { forecast: this.forecast, at: now };
     const known = this.cache && now - this.cache.at <= 6 * HOUR ? [...this.cache.forecast] : [];
     const clock = new Date(now - 6 * HOUR).toISOString().slice(11, 16);
 
     alerts.forEach(({ type, threshold, windowHours, quietStart: from, quietEnd: to }, index) => {
-      const matches = known.some(
-        ([time, { tempF, windMph }]) =>
-          time + HOUR > now &&
-          time < now + windowHours * HOUR &&
-          (type === 'tempBelow' ? tempF < threshold : windMph > threshold),
-      );
+      const window = windowHours * HOUR;
+      const hours = known
+        .filter(([, { tempF, windMph }]) =>
+          type === 'tempBelow' ? tempF < threshold : windMph > threshold,
+        )
+        .map(([time]) => time)
+        .filter((time) => time + HOUR > now)
+        .sort((a, b) => a - b);
+      const matches = hours[0] < now + window;
+      const unseenFrom = Math.max(blindFrom, this.toldUntil[index]);
+      const isNewSpell = unseenFrom + HOUR <= now && hours[0] > Math.max(now, unseenFrom + window);
       const quiet = from && (from < to ? clock >= from && clock < to : clock >= from || clock < to);
-      if (!watched[index] || (!matches && !this.outage)) {
-        this.told[index] = false;
-      } else if (matches && !quiet && !this.told[index]) {
+
+      if (!watched[index] || (!this.outage && (!matches || isNewSpell))) this.told[index] = false;
+      if (watched[index] && matches && !quiet && !this.told[index]) {
         this.told[index] = true;
+        this.toldUntil[index] = hours.reduce(
+          (end, time) => (time <= end + window ? time + HOUR : end),
+          hours[0],
+        );
         this.pushes++;
       }
     });

@@ -17,7 +17,7 @@ const check = () => world.checkAfter(2 * MINUTE);
 const titles = () => world.push.sent.map(({ title }) => title);
 
 async function until(condition: () => unknown) {
-  while (!condition()) await new Promise((resolve) => setTimeout(resolve, 10));
+  while (!(await condition())) await new Promise((resolve) => setTimeout(resolve, 10));
 }
 
 describe('the weather service', () => {
@@ -72,6 +72,23 @@ describe('the weather service', () => {
     await watch();
     world.weather.fail(FAULTS[500]);
     await world.checkAfter(hours * HOUR);
+    expect(titles()).toHaveLength(count);
+  });
+
+  test.each([
+    ['a new frost', 3, 2],
+    ['the same frost going on', 0, 1],
+  ])('down all day is followed by the right pushes for %s', async (_name, inHours, count) => {
+    world.weather.setHours(1, { tempF: 30 });
+    await watch({ windowHours: 6 });
+    world.weather.fail(FAULTS[500]);
+    await world.checkAfter(14 * HOUR);
+    await world.restartServer();
+
+    world.weather.fail(null);
+    world.weather.setHours(inHours, { tempF: 30 }, 4);
+    await check();
+    await world.checkAfter(2 * HOUR);
     expect(titles()).toHaveLength(count);
   });
 
@@ -138,6 +155,30 @@ test('a restarted server runs both checks at once', async () => {
   expect(titles().sort()).toEqual(['Temperature below 35 °F', 'Tornado Warning']);
 });
 
+test('a slow push holds up no other, and is not sent again once it arrives', async () => {
+  const send = world.push.send.bind(world.push);
+  let release = () => {};
+  const sending = jest.spyOn(world.push, 'send').mockImplementationOnce(async (...push) => {
+    await new Promise<void>((resolve) => (release = resolve));
+    await send(...push);
+  });
+  const phone = await world.join({ locations: [home], alerts: [anAlert(home)], pushToken: 'a' });
+  world.weather.setHours(5, { tempF: 30 });
+  const slow = check();
+  await until(() => sending.mock.calls.length);
+
+  world.weather.issueWarning(home);
+  const quick = world.runChecks();
+  const warned = until(() => titles().length).then(titles);
+  expect(await Promise.race([slow, warned])).toEqual(['Tornado Warning']);
+
+  await Promise.all([slow, quick]);
+  release();
+  await until(async () => (await phone.history()).events.every(({ byPush }) => byPush));
+  await check();
+  expect(sending).toHaveBeenCalledTimes(2);
+});
+
 describe('a push that could not be sent', () => {
   async function recoverAfter(ms: number) {
     world.push.trouble = null;
@@ -165,6 +206,23 @@ describe('a push that could not be sent', () => {
       );
     },
   );
+
+  test('is left to an open app to raise', async () => {
+    const phone = await world.join({ locations: [home], alerts: [anAlert(home)], pushToken: 'a' });
+    expect((await phone.history()).events).toMatchObject([{ byPush: false, outdated: false }]);
+  });
+
+  test('waits for a place that has moved to be looked up', async () => {
+    const phone = await world.join({ locations: [home] });
+    world.weather.issueWarning(home, { byZone: true });
+    await check();
+    world.weather.fail(FAULTS[500], /points/);
+    await phone.save({ locations: [{ ...home, lat: home.lat + 0.01 }] });
+    await check();
+    world.weather.fail(null);
+    await recoverAfter(MINUTE);
+    expect(titles()).toEqual(['Tornado Warning']);
+  });
 
   test('is dropped once its weather has passed', async () => {
     const phone = await watch();
