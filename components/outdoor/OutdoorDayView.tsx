@@ -129,8 +129,8 @@ export function OutdoorDayView({
         ref={list}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
+        // Keyed by position, so that another day's rows stay in order for the keyboard.
+        keyExtractor={(_row, index) => String(index)}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <Words tone="muted" style={styles.nextDay}>

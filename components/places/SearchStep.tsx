@@ -101,6 +101,8 @@ export function SearchStep({ title, text, trouble, onText, onTrouble, onFit }: P
           maxLength={QUERY_LIMIT}
           value={text}
           onChangeText={type}
+          // A phone hides its keyboard to show the results. A browser would only lose the focus.
+          blurOnSubmit={Platform.OS !== 'web'}
           onSubmitEditing={chooseOnlyResult}
           trailing={trailing}
         />

@@ -7,7 +7,7 @@ import type { OutdoorDay, OutdoorWeek } from './week';
 /** Today's list reaches at least this far ahead, into tomorrow if need be. */
 const HOURS_AHEAD = 12;
 
-export type TimelineRow = { key: string; time: number } & (
+export type TimelineRow = { time: number } & (
   | { kind: 'hour'; hour: OutdoorHour; isBest: boolean }
   /** `twilight` is first light for a sunrise and last light for a sunset. */
   | { kind: 'sunrise' | 'sunset'; twilight: number | null }
@@ -30,13 +30,11 @@ export function timelineOf(week: OutdoorWeek, day: OutdoorDay, now: number): Tim
   const rows: TimelineRow[] = [];
   for (const each of week.days) {
     const [{ time: midnight } = week.current] = each.hours;
-    if (each !== day)
-      rows.push({ kind: 'nextDay', key: each.date, time: midnight, date: each.date });
+    if (each !== day) rows.push({ kind: 'nextDay', time: midnight, date: each.date });
     for (const hour of each.hours) {
       const { time } = hour;
       rows.push({
         kind: 'hour',
-        key: `hour-${time}`,
         time,
         hour,
         isBest: inBestWindow(each, time),
@@ -49,7 +47,7 @@ export function timelineOf(week: OutdoorWeek, day: OutdoorDay, now: number): Tim
       ['sunset', sun.lastLight],
     ] as const) {
       const time = sun[kind];
-      if (time !== null && time > now) rows.push({ kind, key: `${kind}-${time}`, time, twilight });
+      if (time !== null && time > now) rows.push({ kind, time, twilight });
     }
   }
 
