@@ -24,6 +24,11 @@ test('a peak on another day names that day', () => {
   expect(push([34, 33, 30])).toBe('Garden, from 10 PM today. Lowest 30 °F at 12 AM Tuesday.');
 });
 
+test('a place that is already in the reader’s tomorrow gets its weekday', () => {
+  const farEast = { ...reader, clock: { ...DENVER, zone: 'America/New_York' } };
+  expect(push([50, 30], frost, farEast)).toMatch(/^Garden, from 1 AM EDT Tuesday\./);
+});
+
 test('later spells are named only if they will get no push of their own', () => {
   const daily = { ...frost, windowHours: 24 };
   expect(push([30, ...mild(24), 20, ...mild(24), 13, ...mild(25), 0], daily)).toMatch(

@@ -2,7 +2,7 @@ import { FIELDS, type Series } from '@/core/forecast/fields';
 import { numeral, rounded } from '@/core/numbers';
 import { capitalized, joined } from '@/core/text';
 import { HOUR } from '@/core/time/durations';
-import { dayName, shortTime, withOtherDay, zonedTime, type Clock } from '@/core/time/words';
+import { readersDayName, shortTime, withOtherDay, zonedTime, type Clock } from '@/core/time/words';
 import { measure, toDisplay, usualDecimals, withUnit, type Units } from '@/core/units';
 
 import { isBeyond } from './match';
@@ -51,8 +51,8 @@ function laterWords(
   { units, clock, now }: Reader,
 ): string | null {
   if (!later) return null;
-  const first = dayName(later.start, now, clock.zone);
-  const last = dayName(later.end - HOUR, now, clock.zone);
+  const first = readersDayName(later.start, now, clock);
+  const last = readersDayName(later.end - HOUR, now, clock);
   const days = first === last ? first : `${first} to ${last}`;
   return `Again ${first === 'today' ? 'later ' : ''}${days}, ${peakWords(limit, later.peak, units)}`;
 }
@@ -61,7 +61,7 @@ function laterWords(
 export function pushBody(limit: Limit, crossing: Crossing, place: string, reader: Reader): string {
   const { units, clock, now } = reader;
   const { start, peak, peakAt } = crossing.spell;
-  const from = `${zonedTime(start, clock)} ${dayName(start, now, clock.zone)}`;
+  const from = `${zonedTime(start, clock)} ${readersDayName(start, now, clock)}`;
   const at = withOtherDay(shortTime(peakAt, clock), peakAt, start, clock.zone);
   const worst = `${capitalized(peakWords(limit, peak, units))}${estimateNote(limit.type)} at ${at}`;
   return `${joined([`${place}, from ${from}`, worst, laterWords(limit, crossing, reader)], '. ')}.`;

@@ -1,6 +1,6 @@
 import { precipitationName } from '@/core/forecast/sky';
 import { capitalized, joined, listed } from '@/core/text';
-import { shortTime, timeRange, weekday, type Clock } from '@/core/time/words';
+import { shortTime, timeRange, weekday, zoneName, type Clock } from '@/core/time/words';
 import { degrees, type Units } from '@/core/units';
 
 import {
@@ -53,9 +53,11 @@ function dayWord(week: OutdoorWeek, day: OutdoorDay): string {
 }
 
 function windowTimes(week: OutdoorWeek, best: BestWindow, clock: Clock): string {
-  return best.start === week.current.time
-    ? `from now to ${shortTime(best.end, clock)}`
-    : timeRange(best.start, best.end, clock);
+  const times =
+    best.start === week.current.time
+      ? `from now to ${shortTime(best.end, clock)}`
+      : timeRange(best.start, best.end, clock);
+  return joined([times, zoneName(best.end, clock)], ' ');
 }
 
 const CAUTION_NOUNS = {

@@ -45,9 +45,9 @@ export function deductionWords(
   const limit = (canonical: number): string => numeral(toDisplay(canonical, unit), 1);
   switch (factor) {
     case 'cold':
-      return `Cold ${amount}° under ${limit(SCORING.temp.low)}`;
+      return `${amount}° colder than ${limit(SCORING.temp.low)}°`;
     case 'heat':
-      return `Heat ${amount}° over ${limit(SCORING.temp.high)}`;
+      return `${amount}° hotter than ${limit(SCORING.temp.high)}°`;
     case 'wind':
       return `Wind ${withUnit(amount, unit)} over ${limit(SCORING.wind.above)}`;
     case 'precip':

@@ -74,6 +74,13 @@ export function dayName(time: number, now: number, zone: string): string {
   return `${MONTHS[date.getUTCMonth()]} ${date.getUTCDate()}`;
 }
 
+/** As `dayName`, but not "today" while the reader's own calendar is on another day. */
+export function readersDayName(time: number, now: number, { zone, phoneZone }: Clock): string {
+  const name = dayName(time, now, zone);
+  const day = dayNumber(time, zone);
+  return name === 'today' && day !== dayNumber(now, phoneZone) ? weekdayOf(day) : name;
+}
+
 /** Adds the day to a worded time unless it is the day of `reference`: "8 PM Tuesday". */
 export function withOtherDay(words: string, time: number, reference: number, zone: string): string {
   const day = dayName(time, reference, zone);

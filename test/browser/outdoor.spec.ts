@@ -57,6 +57,28 @@ test.describe('at 10 PM', () => {
 
     await expect(page.getByText(/tomorrow.*7–9 AM/i)).toBeVisible();
   });
+
+  test('the keyboard goes through tomorrow in order, and keeps its place', async ({
+    page,
+    open,
+  }) => {
+    await open('/outdoor');
+    await page.getByRole('radio', { name: /^Friday/ }).click();
+    const myHours = page.getByRole('button', { name: 'My hours' });
+    await myHours.press('Enter');
+    await expect(myHours).toBeHidden();
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('button', { name: 'Back' })).toBeFocused();
+    await page.keyboard.press('Enter');
+    await expect(myHours).toBeFocused();
+
+    for (let hour = 0; hour < 24; hour++) {
+      const name = new RegExp(`^${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`);
+      await expect(page.getByRole('button', { name })).toBeAttached();
+      await page.keyboard.press('Tab');
+      await expect(page.getByRole('button', { name })).toBeFocused();
+    }
+  });
 });
 
 test.describe('from Tokyo', () => {
@@ -67,7 +89,7 @@ test.describe('from Tokyo', () => {
     stack.weather.setHours(2, MILD, 3);
     await open('/outdoor', { places: [aPlace({ name: 'Albany', lat: 42.65, lon: -73.75 })] });
 
-    await expect(page.getByText(/Best.*12–3 PM/)).toBeVisible();
+    await expect(page.getByText(/Best.*12–3 PM EDT/)).toBeVisible();
     await expect(page.getByText('Hour by hour, in EDT')).toBeVisible();
     await expect(page.getByRole('radio').nth(1)).toHaveAccessibleName(/^Friday/);
   });

@@ -18,14 +18,14 @@ test('an opened hour lists its deductions, largest first, down to the score', as
   );
 
   const lines = screen
-    .getAllByText(/^(Rain chance|Wind \d|Heat|−|42\.5)/)
+    .getAllByText(/^(Rain chance|Wind \d|\d+° hotter|−|42\.5)/)
     .map((line) => line.props.children);
   expect(lines).toEqual([
     'Rain chance 55%',
     '−27.5',
     'Wind 11 mph over 10',
     '−22',
-    'Heat 4° over 80',
+    '4° hotter than 80°',
     '−8',
     '42.5',
   ]);
