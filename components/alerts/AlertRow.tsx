@@ -11,8 +11,8 @@ import { Touch } from '@/components/ui/Touch';
 import { Words } from '@/components/ui/Words';
 import { useAlertActions } from '@/contexts/alerts';
 import { useWatchedValues } from '@/contexts/watchedValues';
-import type { AlertState, CustomAlert } from '@/core/alerts/schema';
-import { rowStatus, timingWords } from '@/core/alerts/status';
+import type { CustomAlert } from '@/core/alerts/schema';
+import { rowStatus, timingWords, type PhoneState } from '@/core/alerts/status';
 import { alertTitle } from '@/core/alerts/words';
 import type { Place } from '@/core/places';
 import { joined } from '@/core/text';
@@ -25,7 +25,7 @@ const PADDING = 11;
 interface Props {
   alert: CustomAlert;
   place: Place;
-  state: AlertState;
+  state: PhoneState;
   /** Says that the server lacks this version of the alert. */
   unsent: string | null;
 }

@@ -25,6 +25,7 @@ const seeing = (...values: number[]): WatchedValues => ({
 test.each([
   ['From 9 AM, lowest 29 °F', alert, 'triggered', seeing(40, 33, 29)],
   ['Watching. Lowest ahead 46 °F', alert, 'armed', seeing(50, 46)],
+  ['Not watching yet', alert, 'unstarted', seeing(50, 46)],
   ['No temperature data for this place', alert, 'armed', seeing(NaN)],
   ['Loading the forecast…', alert, 'armed', { ...seeing(), series: null }],
   ['You’re offline.', alert, 'armed', { ...seeing(), series: null, failure: 'offline' }],
@@ -50,6 +51,7 @@ test('a choice of what to keep shows before the server has it', () => {
   expect(stateOnPhone(false, held)).toBe('suspended');
   expect(stateOnPhone(true, { ...held, state: 'suspended' })).toBe('armed');
   expect(stateOnPhone(true, held)).toBe('triggered');
+  expect(stateOnPhone(true, undefined)).toBe('unstarted');
 });
 
 test('an overdue check is pointed out', () => {

@@ -45,10 +45,14 @@ export function unsentWords(refusal: string | null): string {
   return refusal === null ? 'Pending sync' : 'Not accepted';
 }
 
+/** `unstarted`: the server has yet to hear that it is on. */
+export type PhoneState = AlertState | 'unstarted';
+
 /** The phone knows of a suspension, and of its end, before the server has answered. */
-export function stateOnPhone(active: boolean, held: HeldAlert | undefined): AlertState {
+export function stateOnPhone(active: boolean, held: HeldAlert | undefined): PhoneState {
   if (!active) return 'suspended';
-  return held?.state === 'triggered' ? 'triggered' : 'armed';
+  if (!held?.enabled) return 'unstarted';
+  return held.state === 'triggered' ? 'triggered' : 'armed';
 }
 
 /** "7 AM" while quiet hours are on, otherwise null. */
@@ -78,7 +82,7 @@ export function timingWords(alert: CustomAlert, hour12: boolean): string[] {
 /** What an alert sees now, or why it is not looking. */
 export function rowStatus(
   alert: CustomAlert,
-  state: AlertState,
+  state: PhoneState,
   { series, failure, reader }: WatchedValues,
 ): StatusLine {
   if (state === 'suspended') return plain('Suspended');
@@ -86,8 +90,9 @@ export function rowStatus(
   if (!series) return plain(noForecastWords(failure));
   const outlook = outlookFor(alert, series, reader);
   if (outlook.finding === 'unknown') return plain(noDataWords(alert.type));
-  if (outlook.finding === 'clear') return plain(`Watching. ${outlook.words}`);
-  const until = state === 'armed' && quietUntil(alert, reader);
+  if (outlook.finding === 'clear')
+    return plain(state === 'unstarted' ? 'Not watching yet' : `Watching. ${outlook.words}`);
+  const until = state !== 'triggered' && quietUntil(alert, reader);
   const words = joined([capitalized(outlook.words), until && `Quiet until ${until}`], '. ');
   return { words, notable: true };
 }
