@@ -7,10 +7,11 @@ import type { IconAction } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useTheme } from '@/components/ui/theme';
+import { useToast } from '@/components/ui/Toasts';
 import { WordButton } from '@/components/ui/WordButton';
 import { Words } from '@/components/ui/Words';
 import { useCatalog, useCheckout, useSubscription } from '@/contexts/billing';
-import { buyLabel, UNAVAILABLE } from '@/core/checkoutWords';
+import { buyLabel, OUTCOME_WORDS, UNAVAILABLE } from '@/core/checkoutWords';
 import { PERIOD_NOUNS, type Offer } from '@/core/planWords';
 
 import { CheckoutOutcome } from './CheckoutOutcome';
@@ -37,14 +38,17 @@ export function Paywall({ offer }: { offer: Offer }): ReactNode {
   const { plans, status, retry } = useCatalog();
   const current = useSubscription().plan;
   const checkout = useCheckout();
+  const toast = useToast();
   const { colors, largeText } = useTheme();
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT && !largeText;
   const [pickedId, setPickedId] = useState<string | null>(null);
 
   const done = useIsFocused() && checkout.outcome === 'active';
   useEffect(() => {
-    if (done) goBack();
-  }, [done]);
+    if (!done) return;
+    toast({ title: OUTCOME_WORDS[checkout.errand].active });
+    goBack();
+  }, [done, toast, checkout.errand]);
 
   const offered = plans.filter(({ tier }) => tier === offer.tier);
   const chosen =

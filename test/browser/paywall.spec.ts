@@ -38,6 +38,7 @@ test('a free user tries a type, buys a plan and returns to what they typed', asy
   await button(page, 'See plans').click();
   await radio(page, 'Basic, monthly').click();
   await button(page, 'Get Basic, $0.99 a month').click();
+  await expect(button(page, 'Your plan is active.')).toBeVisible();
   await button(page, 'Save').click();
 
   await expect(button(page, /^Wind above 44 mph/)).toBeVisible();
