@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@/core/time/durations';
 import type { Rehearsal } from '@/dev/rehearsal';
-import { anAlert, aPlace, MILD } from '@/dev/samples';
+import { anAlert, aPlace } from '@/dev/samples';
 import { FAULTS } from '@/dev/weather/faults';
 import { eachWithRehearsal } from '@/test/support/rehearsal';
 import { until } from '@/test/support/until';
